@@ -1,0 +1,109 @@
+import { Pressable, View } from 'react-native';
+
+import TestMapView from './TestMapView';
+
+const createListenerSet = () => {
+  const listeners = new Set();
+  return {
+    subscribe: (listener) => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    emit: (value) => listeners.forEach((listener) => listener(value)),
+  };
+};
+
+const createTokenStore = () => {
+  let storedToken = null;
+  return {
+    getToken: async () => storedToken,
+    setToken: async (token) => {
+      storedToken = token;
+    },
+    clearToken: async () => {
+      storedToken = null;
+    },
+  };
+};
+
+const createNetwork = () => {
+  const listeners = createListenerSet();
+  let isOnline = true;
+  return {
+    subscribe: (listener) => {
+      listener(isOnline);
+      return listeners.subscribe(listener);
+    },
+    setOnline: (value) => {
+      isOnline = value;
+      listeners.emit(value);
+    },
+  };
+};
+
+// A copy keeps its source's URI, so that an upload from a draft reads the real file.
+const createDraftFiles = () => {
+  const urisByFileName = new Map();
+  let copyCount = 0;
+  return {
+    copyFile: async ({ name, uri }) => {
+      copyCount += 1;
+      const fileName = `${copyCount}-${name}`;
+      urisByFileName.set(fileName, uri);
+      return fileName;
+    },
+    getFileUri: (fileName) => urisByFileName.get(fileName),
+    deleteFile: async (fileName) => {
+      urisByFileName.delete(fileName);
+    },
+    listFileNames: async () => [...urisByFileName.keys()],
+  };
+};
+
+const createPushAdapters = () => {
+  const messageListeners = createListenerSet();
+  const openListeners = createListenerSet();
+  const pushGateway = {
+    register: jest.fn(async () => 'test-push-token'),
+    unregister: jest.fn(async () => {}),
+    onMessage: messageListeners.subscribe,
+    onOpen: openListeners.subscribe,
+    emitMessage: messageListeners.emit,
+    emitOpen: openListeners.emit,
+  };
+  return {
+    pushGateway,
+    createPushGateway: ({ socket }) => {
+      socket.on('notification:created', messageListeners.emit);
+      return pushGateway;
+    },
+  };
+};
+
+const createSignInProvider = () => ({
+  isAvailable: jest.fn(async () => false),
+  signIn: jest.fn(async () => null),
+});
+
+const AppleButton = (props) => <Pressable role="button" aria-label="Apple" {...props} />;
+
+/** Tests fire `confirm` or `cancel` on test id `date-time-picker`. */
+const DateTimePicker = (props) => <View testID="date-time-picker" {...props} />;
+
+/** In-memory adapters for `App`. By default every permission is denied and every picker cancelled. */
+export const createTestAdapters = (overrides) => ({
+  tokenStore: createTokenStore(),
+  network: createNetwork(),
+  crashReporter: { setUserId: jest.fn(), recordError: jest.fn() },
+  appleSignIn: { ...createSignInProvider(), Button: AppleButton },
+  googleSignIn: createSignInProvider(),
+  location: { getCurrentPosition: jest.fn(async () => ({ status: 'denied' })) },
+  mediaPicker: { pickImages: jest.fn(async () => []), pickVideo: jest.fn(async () => null) },
+  draftFiles: createDraftFiles(),
+  shareSheet: { shareLink: jest.fn(async () => {}) },
+  calendar: { addEvent: jest.fn(async () => {}) },
+  ...createPushAdapters(),
+  MapView: TestMapView,
+  DateTimePicker,
+  ...overrides,
+});

@@ -1,0 +1,57 @@
+import { createRequire } from 'node:module';
+import path from 'node:path';
+
+const mobileRequire = createRequire(new URL('mobile/package.json', import.meta.url));
+
+// Name prefixes of the packages that publish JSX, Flow, TypeScript or ES modules.
+const TRANSFORMED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  '@gorhom',
+  'marked',
+  'standard-navigation',
+];
+
+const PLATFORM_SPECIFIC_TESTS = [
+  '<rootDir>/mobile/adapters/**/*.test.js',
+  '<rootDir>/mobile/index.test.js',
+];
+
+const createProject = (displayName, platform, options) => ({
+  displayName,
+  preset: path.dirname(mobileRequire.resolve(`jest-expo/${platform}/jest-preset`)),
+  roots: ['<rootDir>/mobile', '<rootDir>/dev', '<rootDir>/e2e/acceptance'],
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {
+        presets: ['babel-preset-expo'],
+        babelrc: false,
+        configFile: false,
+        caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
+      },
+    ],
+  },
+  transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+  // Metro also reads this entry. The worklets plugin does not recognize the CommonJS build.
+  moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/dev/jest/mockNativeLibraries.js',
+    '<rootDir>/dev/jest/removeBuiltIns.js',
+  ],
+  setupFilesAfterEnv: ['<rootDir>/dev/jest/configureTests.js'],
+  ...options,
+});
+
+export default {
+  // With a cold cache, a file's first test also transforms React Native's lazily loaded modules.
+  testTimeout: 120_000,
+  projects: [
+    createProject('ios', 'ios', {
+      testMatch: ['<rootDir>/mobile/**/*.test.js', '<rootDir>/dev/{jest,fakeServer}/**/*.test.js'],
+    }),
+    createProject('android', 'android', { testMatch: PLATFORM_SPECIFIC_TESTS }),
+  ],
+};
