@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '../constants/theme';
+import { formatRelativeTime } from '../utils/dates';
+import AppText from './AppText';
+import Avatar from './Avatar';
+
+const AVATAR_SIZES = { medium: 40, small: 32 };
+
+/** `badge` follows the name, `detail` follows the time, and `right` ends the row. */
+const AuthorRow = ({ author, createdAt, detail, size = 'medium', badge, right }) => {
+  const { t } = useTranslation();
+  const caption = [createdAt && formatRelativeTime(createdAt, t), detail]
+    .filter(Boolean)
+    .join(' · ');
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.author}>
+        <Avatar user={author} size={AVATAR_SIZES[size]} />
+        <View style={styles.shrinkable}>
+          <View style={styles.nameRow}>
+            <AppText variant="label" numberOfLines={1} style={styles.shrinkable}>
+              {author.displayName ?? t('common.deletedUser')}
+            </AppText>
+            {badge}
+          </View>
+          {caption !== '' && (
+            <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+              {caption}
+            </AppText>
+          )}
+        </View>
+      </View>
+      {right}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  author: {
+    minHeight: sizes.touchTarget,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  shrinkable: { flexShrink: 1 },
+});
+
+export default AuthorRow;

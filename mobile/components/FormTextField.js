@@ -1,0 +1,23 @@
+import { useController } from 'react-hook-form';
+
+import TextField from './TextField';
+
+const FormTextField = ({ control, name, ...textFieldProps }) => {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+
+  return (
+    <TextField
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+      {...textFieldProps}
+    />
+  );
+};
+
+export default FormTextField;

@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '../constants/theme';
+import AppText from './AppText';
+import IconButton from './IconButton';
+
+const ScreenHeader = ({
+  title,
+  isTab,
+  hasBackButton = !isTab,
+  onBack,
+  headerLeft,
+  headerRight,
+}) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <View style={[styles.header, hasBackButton && styles.headerWithBackButton]}>
+      {hasBackButton && (
+        <IconButton
+          icon="chevron-back"
+          label={t('common.back')}
+          size={26}
+          onPress={onBack ?? (() => navigation.goBack())}
+        />
+      )}
+      <View style={styles.titleRow}>
+        {headerLeft}
+        {Boolean(title) && (
+          <AppText
+            role="heading"
+            variant={isTab ? 'title' : 'heading'}
+            numberOfLines={1}
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+        )}
+      </View>
+      {headerRight}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: sizes.header,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.md,
+    paddingRight: spacing.sm,
+  },
+  headerWithBackButton: { paddingLeft: spacing.xs },
+  titleRow: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginRight: spacing.sm,
+  },
+  title: { flexShrink: 1 },
+});
+
+export default ScreenHeader;

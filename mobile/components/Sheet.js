@@ -1,0 +1,103 @@
+import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useEffect, useRef } from 'react';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, radii, spacing } from '../constants/theme';
+import AppText from './AppText';
+import SheetBackdrop from './SheetBackdrop';
+
+// The library's own background and handle announce themselves in English.
+const renderBackground = ({ style }) => <View style={[style, styles.background]} />;
+const renderHandle = () => <View style={styles.handle} />;
+
+/** A controlled bottom sheet that is as tall as its content. */
+const Sheet = ({ isOpen, onClose, title, children }) => {
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef(null);
+  const isPresentedRef = useRef(false);
+
+  useEffect(() => {
+    // dismiss() on a modal that is not presented makes the next present() do nothing.
+    if (!isOpen && !isPresentedRef.current) return;
+    isPresentedRef.current = isOpen;
+    if (isOpen) {
+      Keyboard.dismiss();
+      modalRef.current.present();
+    } else {
+      modalRef.current.dismiss();
+    }
+  }, [isOpen]);
+
+  useEffect(() => {
+    if (!isOpen) return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isOpen, onClose]);
+
+  const handleDismiss = () => {
+    if (!isPresentedRef.current) return;
+    isPresentedRef.current = false;
+    onClose();
+  };
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      onDismiss={handleDismiss}
+      topInset={insets.top + spacing.lg}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={renderBackground}
+      handleComponent={renderHandle}
+      stackBehavior="push"
+      keyboardBlurBehavior="restore"
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          aria-hidden={!isOpen}
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.content,
+            { paddingBottom: insets.bottom + spacing.md },
+            !isOpen && styles.closing,
+          ]}
+        >
+          {Boolean(title) && (
+            <AppText role="heading" variant="heading">
+              {title}
+            </AppText>
+          )}
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+};
+
+const styles = StyleSheet.create({
+  background: {
+    borderTopLeftRadius: radii.xl,
+    borderTopRightRadius: radii.xl,
+    backgroundColor: colors.surface,
+    pointerEvents: 'none',
+  },
+  handle: {
+    width: 40,
+    height: 4,
+    alignSelf: 'center',
+    marginVertical: spacing.gutter,
+    borderRadius: radii.pill,
+    backgroundColor: colors.control,
+  },
+  content: { gap: spacing.gutter, paddingHorizontal: spacing.md },
+  // A second tap during the closing animation must not repeat an action.
+  closing: { pointerEvents: 'none' },
+});
+
+export default Sheet;

@@ -1,0 +1,19 @@
+import { BottomSheetBackdrop } from '@gorhom/bottom-sheet';
+import { useTranslation } from 'react-i18next';
+
+const SheetBackdrop = (backdropProps) => {
+  const { t } = useTranslation();
+
+  return (
+    <BottomSheetBackdrop
+      {...backdropProps}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.6}
+      accessibilityLabel={t('common.close')}
+      accessibilityHint={t('common.close')}
+    />
+  );
+};
+
+export default SheetBackdrop;
