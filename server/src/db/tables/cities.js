@@ -1,0 +1,22 @@
+import { doublePrecision, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+
+import { defineId } from '../columns.js';
+
+export const cities = pgTable('cities', {
+  id: defineId(),
+  sourceId: text().notNull().unique('cities_source_id_unique'),
+  nameZh: text().notNull(),
+  nameZhHant: text().notNull(),
+  nameEn: text().notNull(),
+  region: text(),
+  countryCode: text().notNull(),
+  lat: doublePrecision().notNull(),
+  lng: doublePrecision().notNull(),
+  timeZone: text().notNull(),
+  population: integer().notNull(),
+});
+
+export const defineCityId = () =>
+  uuid()
+    .notNull()
+    .references(() => cities.id);
