@@ -1,0 +1,41 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import * as SplashScreen from 'expo-splash-screen';
+import { useState } from 'react';
+
+import { colors } from '../constants/theme';
+import { navigationRef } from './navigationRef';
+import PendingLinkOpener from './PendingLinkOpener';
+import { ROUTES_BY_STAGE } from './routes';
+
+const Stack = createNativeStackNavigator();
+
+const NAVIGATION_THEME = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, primary: colors.primary, background: colors.background },
+};
+
+const RootNavigator = ({ stage, pendingLink }) => {
+  const [isReady, setIsReady] = useState(false);
+
+  const handleReady = () => {
+    setIsReady(true);
+    SplashScreen.hide();
+  };
+
+  return (
+    <NavigationContainer ref={navigationRef} theme={NAVIGATION_THEME} onReady={handleReady}>
+      <BottomSheetModalProvider>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {Object.entries(ROUTES_BY_STAGE[stage]).map(([name, component]) => (
+            <Stack.Screen key={name} name={name} component={component} />
+          ))}
+        </Stack.Navigator>
+        {isReady && stage === 'signedIn' && <PendingLinkOpener pendingLink={pendingLink} />}
+      </BottomSheetModalProvider>
+    </NavigationContainer>
+  );
+};
+
+export default RootNavigator;

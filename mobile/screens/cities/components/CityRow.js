@@ -1,0 +1,53 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import AppText from '../../../components/AppText';
+import Icon from '../../../components/Icon';
+import Touchable from '../../../components/Touchable';
+import { colors, spacing } from '../../../constants/theme';
+import { useLocalizedName } from '../../../hooks/useLocalizedName';
+
+const CityRow = ({ city, isSelected, isSaving, onSelect }) => {
+  const { t } = useTranslation();
+  const name = useLocalizedName()(city);
+  const otherName = name === city.nameEn ? city.nameZh : city.nameEn;
+  const area = [city.region, t(`cities.countries.${city.countryCode}`)].filter(Boolean).join(' · ');
+
+  return (
+    <Touchable
+      aria-label={t(isSelected ? 'cities.selectedRowLabel' : 'cities.rowLabel', { name, area })}
+      onPress={() => onSelect(city)}
+      style={styles.row}
+    >
+      <View style={styles.text}>
+        <View style={styles.names}>
+          <AppText variant="subheading" color={isSelected ? 'primary' : 'text'}>
+            {name}
+          </AppText>
+          {otherName !== name && <AppText color="textSecondary">{otherName}</AppText>}
+        </View>
+        <AppText variant="caption" color="textSecondary">
+          {area}
+        </AppText>
+      </View>
+      {isSaving && <ActivityIndicator color={colors.primary} />}
+      {isSelected && !isSaving && <Icon name="checkmark-circle" size={22} color="primary" />}
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.gutter,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.border,
+  },
+  text: { flex: 1 },
+  names: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});
+
+export default memo(CityRow);

@@ -1,0 +1,14 @@
+import GreetingBanner from './GreetingBanner';
+import NewestPosts from './NewestPosts';
+import ShortcutRow from './ShortcutRow';
+
+/** Home from top to bottom. A section pads itself, so that a carousel can reach the screen's edges. */
+const HomeSections = ({ home }) => (
+  <>
+    <GreetingBanner />
+    <ShortcutRow />
+    <NewestPosts posts={home.posts} />
+  </>
+);
+
+export default HomeSections;

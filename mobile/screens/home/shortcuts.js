@@ -1,0 +1,12 @@
+/** Home's round shortcuts, in display order. `color` is a key of the theme's colors. */
+export const SHORTCUTS = [
+  {
+    labelKey: 'home.shortcuts.ask',
+    icon: 'create',
+    color: 'primary',
+    routeName: 'ComposePost',
+    requiresWrite: true,
+  },
+  { labelKey: 'home.shortcuts.browse', icon: 'chatbubbles', color: 'amber', routeName: 'Forum' },
+  { labelKey: 'home.shortcuts.changeCity', icon: 'earth', color: 'blue', routeName: 'CityPicker' },
+];

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+
+import Button from '../../components/Button';
+import FormScreen from '../../components/FormScreen';
+import { useSession } from '../../hooks/useSession';
+import ProfileFields from './components/ProfileFields';
+import { useProfileForm } from './hooks/useProfileForm';
+
+/** Saving a name and a city moves the session to its signed-in stage, which opens Home. */
+const OnboardingScreen = () => {
+  const { t } = useTranslation();
+  const { signOut } = useSession();
+  const { control, submitForm, isSubmitting, error } = useProfileForm();
+
+  return (
+    <FormScreen
+      title={t('onboarding.title')}
+      hasBackButton={false}
+      headerRight={
+        <Button variant="ghost" size="small" label={t('auth.signOut')} onPress={signOut} />
+      }
+      submitLabel={t('onboarding.submit')}
+      onSubmit={submitForm}
+      isSubmitting={isSubmitting}
+      error={error}
+    >
+      <ProfileFields control={control} />
+    </FormScreen>
+  );
+};
+
+export default OnboardingScreen;

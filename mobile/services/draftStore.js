@@ -1,0 +1,35 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+const KEY_PREFIX = 'guzhi.draft.';
+const FORMAT_VERSION = 1;
+
+const buildStorageKey = (userId, kind) => `${KEY_PREFIX}${userId}.${kind}`;
+
+const parseDraft = (json) => {
+  const draft = JSON.parse(json);
+  return draft?.version === FORMAT_VERSION ? draft : null;
+};
+
+export const readDraft = async (userId, kind) =>
+  parseDraft(await AsyncStorage.getItem(buildStorageKey(userId, kind)));
+
+export const writeDraft = (userId, kind, { payload, idempotencyKey }) =>
+  AsyncStorage.setItem(
+    buildStorageKey(userId, kind),
+    JSON.stringify({
+      version: FORMAT_VERSION,
+      kind,
+      payload,
+      idempotencyKey,
+      savedAt: new Date().toISOString(),
+    }),
+  );
+
+export const deleteDraft = (userId, kind) => AsyncStorage.removeItem(buildStorageKey(userId, kind));
+
+/** Returns the payload of every draft on the device, whichever account owns it. */
+export const readAllDraftValues = async () => {
+  const keys = await AsyncStorage.getAllKeys();
+  const entries = await AsyncStorage.multiGet(keys.filter((key) => key.startsWith(KEY_PREFIX)));
+  return entries.map(([, json]) => parseDraft(json)?.payload).filter(Boolean);
+};
