@@ -6,6 +6,11 @@ import { createTextSchema } from './text.js';
 export const LANGUAGES = ['zh', 'en'];
 export const CHINESE_SCRIPTS = ['simplified', 'traditional'];
 
+export const getLocaleTag = ({ language, chineseScript }) => {
+  if (language === 'en') return 'en';
+  return chineseScript === 'traditional' ? 'zh-Hant' : 'zh-Hans';
+};
+
 /** The types that have a link, a preview card, a search tab and a save button. */
 export const CONTENT_TYPES = ['post', 'place', 'event', 'article'];
 

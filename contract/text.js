@@ -4,7 +4,7 @@ import * as z from 'zod';
 import { addFieldIssue } from './fieldErrors.js';
 import { MAX_GRAPHEME_CODE_POINTS, MAX_INDEXED_KEY_BYTES } from './limits.js';
 
-export { countGraphemes };
+export { countGraphemes, splitGraphemes };
 
 // PostgreSQL stores neither U+0000 nor an unpaired surrogate.
 const UNSTORABLE_CHARACTER = /[\0\p{Cs}]/u;

@@ -1,0 +1,78 @@
+import * as z from 'zod';
+
+const requiredText = z.string({ error: 'is required' });
+
+const createUrlSchema = (protocol, example) =>
+  requiredText.pipe(z.url({ protocol, error: `must be a URL such as ${example}` }));
+
+const createIntegerSchema = (min, max) => {
+  const error = `must be an integer from ${min} to ${max}`;
+  return z.coerce.number({ error }).int({ error }).min(min, { error }).max(max, { error });
+};
+
+// Each group configures one optional service, and is set entirely or not at all.
+const VARIABLE_GROUPS = [['APPLE_CLIENT_ID', 'APPLE_TEAM_ID', 'APPLE_KEY_ID', 'APPLE_PRIVATE_KEY']];
+
+const checkVariableGroups = (env, refinementContext) => {
+  for (const group of VARIABLE_GROUPS) {
+    const presentName = group.find((name) => env[name]);
+    for (const name of presentName ? group.filter((candidate) => !env[candidate]) : []) {
+      refinementContext.addIssue({ path: [name], message: `is required with ${presentName}` });
+    }
+  }
+};
+
+const environmentSchema = z
+  .looseObject({
+    DATABASE_URL: requiredText.regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+    DATABASE_POOL_SIZE: createIntegerSchema(2, 200).default(10),
+    PORT: createIntegerSchema(0, 65_535),
+    PUBLIC_URL: createUrlSchema(/^https?$/, 'https://guzhi.example'),
+    AUTH_SECRET: requiredText.min(32, 'must have at least 32 characters'),
+    SMTP_URL: createUrlSchema(/^smtps?$/, 'smtps://user:password@mail.example'),
+    MAIL_FROM: requiredText.includes('@', 'must contain an e-mail address'),
+    SUPPORT_EMAIL: requiredText.regex(/^[^\s@]+@[^\s@]+$/, 'must be an e-mail address'),
+    MEDIA_DIRECTORY: requiredText,
+    TRUSTED_PROXY_COUNT: createIntegerSchema(0, 10).default(0),
+    JOB_CONCURRENCY: createIntegerSchema(0, 50).default(4),
+    LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  })
+  .superRefine(checkVariableGroups);
+
+const parseEnvironment = (schema, env) => {
+  const presentEntries = Object.entries(env).filter(([, value]) => value !== '');
+  const result = schema.safeParse(Object.fromEntries(presentEntries));
+  if (result.success) return result.data;
+  throw new Error(result.error.issues.map(({ path, message }) => `${path} ${message}`).join('\n'));
+};
+
+/** For the commands that need only the database. */
+export const readDatabaseUrl = (env) =>
+  parseEnvironment(z.object({ DATABASE_URL: environmentSchema.shape.DATABASE_URL }), env)
+    .DATABASE_URL;
+
+/** Throws an error that names each missing or invalid variable. */
+export const readConfig = (rawEnv) => {
+  const env = parseEnvironment(environmentSchema, rawEnv);
+  return {
+    databaseUrl: env.DATABASE_URL,
+    databasePoolSize: env.DATABASE_POOL_SIZE,
+    port: env.PORT,
+    publicUrl: env.PUBLIC_URL.replace(/\/+$/, ''),
+    authSecret: env.AUTH_SECRET,
+    smtpUrl: env.SMTP_URL,
+    mailFrom: env.MAIL_FROM,
+    supportEmail: env.SUPPORT_EMAIL,
+    mediaDirectory: env.MEDIA_DIRECTORY,
+    trustedProxyCount: env.TRUSTED_PROXY_COUNT,
+    jobConcurrency: env.JOB_CONCURRENCY,
+    logLevel: env.LOG_LEVEL,
+    apple: env.APPLE_CLIENT_ID && {
+      clientId: env.APPLE_CLIENT_ID,
+      teamId: env.APPLE_TEAM_ID,
+      keyId: env.APPLE_KEY_ID,
+      privateKey: env.APPLE_PRIVATE_KEY.replaceAll('\\n', '\n'),
+    },
+    google: env.GOOGLE_CLIENT_IDS && { clientIds: env.GOOGLE_CLIENT_IDS.trim().split(/[\s,]+/) },
+  };
+};

@@ -1,0 +1,11 @@
+/**
+ * Returns `(db, values) => rows`. The SQL is built once and runs as a named statement, which is
+ * what makes a hot read fast. `values` fills the query's `sql.placeholder`s.
+ */
+export const definePreparedQuery = (name, buildQuery) => {
+  const statements = new WeakMap();
+  return (db, values) => {
+    if (!statements.has(db)) statements.set(db, buildQuery(db).prepare(name));
+    return statements.get(db).execute(values);
+  };
+};

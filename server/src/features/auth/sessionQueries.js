@@ -1,0 +1,40 @@
+import { and, eq, gt, lte, ne, sql } from 'drizzle-orm';
+
+import { definePreparedQuery } from '../../db/preparedQuery.js';
+import { sessions } from '../../db/tables/auth.js';
+import { users } from '../../db/tables/users.js';
+
+export const selectViewer = definePreparedQuery('select_viewer', (db) =>
+  db
+    .select({
+      id: users.id,
+      displayName: users.displayName,
+      cityId: users.cityId,
+      language: users.language,
+      chineseScript: users.chineseScript,
+      role: users.role,
+      status: users.status,
+      sessionId: sessions.id,
+      lastUsedAt: sessions.lastUsedAt,
+    })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(
+      and(
+        eq(sessions.tokenHash, sql.placeholder('tokenHash')),
+        gt(sessions.lastUsedAt, sql.placeholder('idleCutoff')),
+        ne(users.status, 'deleted'),
+      ),
+    ),
+);
+
+export const insertSession = (db, values) => db.insert(sessions).values(values);
+
+export const touchSession = (db, sessionId, lastUsedAt) =>
+  db.update(sessions).set({ lastUsedAt }).where(eq(sessions.id, sessionId));
+
+export const deleteSession = (db, sessionId) =>
+  db.delete(sessions).where(eq(sessions.id, sessionId));
+
+export const deleteIdleSessions = (db, idleCutoff) =>
+  db.delete(sessions).where(lte(sessions.lastUsedAt, idleCutoff));

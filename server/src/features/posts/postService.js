@@ -1,0 +1,89 @@
+import { runTransaction } from '../../db/transaction.js';
+import { createInputError, createNotFoundError, requireOwner } from '../../http/ApiError.js';
+import { requireCity } from '../cities/cityQueries.js';
+import { createOnce } from '../idempotency/createOnce.js';
+import { consumeRateLimit } from '../rateLimits/rateLimitService.js';
+import { buildBodyPreview } from './bodyPreview.js';
+import { insertPost, isPlaceVisible, lockVisiblePost, updatePostRow } from './postQueries.js';
+import { getPost } from './postViews.js';
+import { selectVisibleReply } from './replyQueries.js';
+import { deduplicateTags, syncPostTags } from './tagService.js';
+
+const ERASED_CONTENT = { title: null, body: '', bodyPreview: '', tags: [], placeId: null };
+
+const buildContentColumns = ({ title, body, tags, placeId }) => ({
+  title,
+  body,
+  bodyPreview: body && buildBodyPreview(body),
+  tags: tags && deduplicateTags(tags),
+  placeId,
+});
+
+const checkPlace = async (db, viewer, placeId) => {
+  if (placeId && !(await isPlaceVisible(db, viewer, placeId))) {
+    throw createInputError({ placeId: { code: 'invalid' } });
+  }
+};
+
+const checkPinnedReply = async (db, viewer, postId, replyId) => {
+  const [reply] = await selectVisibleReply(db, { replyId, viewerId: viewer.id });
+  if (reply?.postId !== postId) throw createInputError({ pinnedReplyId: { code: 'invalid' } });
+};
+
+/** Every write to a post or its replies takes this lock first. */
+export const lockPost = async (db, viewer, postId) => {
+  const [post] = await lockVisiblePost(db, { postId, viewerId: viewer.id });
+  if (!post) throw createNotFoundError('post', postId);
+  return post;
+};
+
+export const createPost = async (context, viewer, input, idempotencyKey) => {
+  const request = { userId: viewer.id, resourceType: 'post', idempotencyKey };
+  const postId = await createOnce(context, request, async (tx, id) => {
+    await consumeRateLimit(tx, 'posts', viewer.id);
+    await requireCity(tx.db, input.cityId);
+    await checkPlace(tx.db, viewer, input.placeId);
+    const post = await insertPost(tx.db, {
+      ...buildContentColumns(input),
+      id,
+      cityId: input.cityId,
+      authorId: viewer.id,
+      createdAt: tx.clock.now(),
+    });
+    await syncPostTags(tx.db, post);
+  });
+  return getPost(context, viewer, postId);
+};
+
+const editContent = async (tx, viewer, postId, content) => {
+  await checkPlace(tx.db, viewer, content.placeId);
+  const changes = { ...buildContentColumns(content), editedAt: tx.clock.now() };
+  await syncPostTags(tx.db, await updatePostRow(tx.db, postId, changes));
+};
+
+export const updatePost = async (context, viewer, postId, input) => {
+  const { isResolved, pinnedReplyId, ...content } = input;
+  await runTransaction(context, async (tx) => {
+    const post = await lockPost(tx.db, viewer, postId);
+    requireOwner(viewer, post.authorId);
+    if (Object.keys(content).length > 0) await editContent(tx, viewer, postId, content);
+    if (pinnedReplyId) await checkPinnedReply(tx.db, viewer, postId, pinnedReplyId);
+    if (isResolved !== undefined || pinnedReplyId !== undefined) {
+      await updatePostRow(tx.db, postId, { isResolved, pinnedReplyId });
+    }
+  });
+  return getPost(context, viewer, postId);
+};
+
+/** The one way to change a post's status. `deleted` also erases its content. */
+export const setPostStatus = async (tx, postId, status) => {
+  const changes = status === 'deleted' ? { status, ...ERASED_CONTENT } : { status };
+  await syncPostTags(tx.db, await updatePostRow(tx.db, postId, changes));
+};
+
+export const deletePost = (context, viewer, postId) =>
+  runTransaction(context, async (tx) => {
+    const post = await lockPost(tx.db, viewer, postId);
+    requireOwner(viewer, post.authorId);
+    await setPostStatus(tx, postId, 'deleted');
+  });

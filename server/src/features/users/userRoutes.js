@@ -1,0 +1,23 @@
+import { meSchema, updateMeSchema } from '@guzhi/contract/users';
+
+import { getMe, updateMe } from './userService.js';
+
+export const userRoutes = [
+  {
+    method: 'get',
+    path: '/me',
+    summary: 'Read the signed-in user',
+    response: meSchema,
+    handle: (context, { viewer }) => getMe(context, viewer.id),
+  },
+  {
+    method: 'patch',
+    path: '/me',
+    summary: 'Update the signed-in user; displayName and cityId complete onboarding',
+    access: 'session',
+    allowsSuspended: true,
+    body: updateMeSchema,
+    response: meSchema,
+    handle: (context, { viewer, body }) => updateMe(context, viewer, body),
+  },
+];

@@ -1,0 +1,55 @@
+import { and, eq, or, sql } from 'drizzle-orm';
+
+import { blocks } from '../../db/tables/blocks.js';
+import { places } from '../../db/tables/places.js';
+import { posts, replies } from '../../db/tables/posts.js';
+import { users } from '../../db/tables/users.js';
+
+/** Pass this as `viewer` in a prepared query, and give `viewerId` when running it. */
+export const VIEWER_PLACEHOLDER = { id: sql.placeholder('viewerId') };
+
+const selectBlockedUserIds = (viewer) => sql`(
+  select ${blocks.blockedId} from ${blocks} where ${eq(blocks.blockerId, viewer.id)}
+  union all
+  select ${blocks.blockerId} from ${blocks} where ${eq(blocks.blockedId, viewer.id)}
+)`;
+
+export const buildHasBlocksFilter = (viewer) => sql`exists ${selectBlockedUserIds(viewer)}`;
+
+/** True unless the viewer and that user have a block in either direction. */
+export const buildBlockFilter = (viewer, userIdColumn) =>
+  // PostgreSQL hashes a NOT IN list once a query, where NOT EXISTS would probe it once a row.
+  sql`${userIdColumn} not in ${selectBlockedUserIds(viewer)}`;
+
+const buildStatusFilter = (viewer, table, ownerIdColumn) =>
+  or(
+    sql`${table.status} = 'visible'`,
+    and(sql`${table.status} = 'hidden'`, eq(ownerIdColumn, viewer.id)),
+  );
+
+const buildAuthoredFilter = (viewer, table) =>
+  and(buildStatusFilter(viewer, table, table.authorId), buildBlockFilter(viewer, table.authorId));
+
+// A place belongs to its city, so a block of its creator does not hide it.
+const buildPlaceFilter = (viewer) => buildStatusFilter(viewer, places, places.createdBy);
+
+const buildUserFilter = (viewer) =>
+  and(
+    sql`${users.status} <> 'deleted'`,
+    or(sql`not ${users.isHidden}`, eq(users.id, viewer.id)),
+    buildBlockFilter(viewer, users.id),
+  );
+
+const FILTER_BUILDERS = new Map([
+  [posts, buildAuthoredFilter],
+  [replies, buildAuthoredFilter],
+  [places, buildPlaceFilter],
+  [users, buildUserFilter],
+]);
+
+/**
+ * The SQL predicate for the rows of `table` that `viewer` may read. Hidden rows stay readable to
+ * their owner. Pass `tableAlias` when the query reads the table under another name.
+ */
+export const buildVisibilityFilter = (viewer, table, tableAlias = table) =>
+  FILTER_BUILDERS.get(table)(viewer, tableAlias);

@@ -1,0 +1,26 @@
+import { isOnboarded } from '@guzhi/contract/users';
+
+import { authenticateToken } from '../features/auth/sessionService.js';
+import { ApiError, createSuspendedError } from './ApiError.js';
+
+const STAFF_ROLES = ['editor', 'moderator'];
+
+export const readBearerToken = (authorization) => authorization?.match(/^Bearer (\S+)$/i)?.[1];
+
+/** Returns the viewer, or null on a public route. Throws when the route is closed to the caller. */
+export const authorizeRequest = async (context, route, authorization) => {
+  const { method, access, allowsSuspended } = route;
+  if (access === 'public') return null;
+
+  const viewer = await authenticateToken(context, readBearerToken(authorization));
+  if (STAFF_ROLES.includes(access) && viewer.role !== access) {
+    throw new ApiError('forbidden', `role (${viewer.role}) must be ${access}`);
+  }
+  if (method === 'get') return viewer;
+
+  if (viewer.status === 'suspended' && !allowsSuspended) throw createSuspendedError();
+  if (access !== 'session' && !isOnboarded(viewer)) {
+    throw new ApiError('onboarding_required', 'set displayName and cityId with PATCH /me first');
+  }
+  return viewer;
+};

@@ -1,0 +1,17 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: [
+      'contract/**/*.test.js',
+      'server/**/*.test.js',
+      'dev/*.test.js',
+      'dev/{server,sampleContent,illustrations}/**/*.test.js',
+    ],
+    globalSetup: 'server/test/globalSetup.js',
+    // Each file has its own server and database, so files can share loaded modules.
+    isolate: false,
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+});
