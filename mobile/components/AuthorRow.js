@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../constants/theme';
 import { formatRelativeTime } from '../utils/dates';
+import { getDisplayName } from '../utils/users';
 import AppText from './AppText';
 import Avatar from './Avatar';
 
@@ -22,7 +23,7 @@ const AuthorRow = ({ author, createdAt, detail, size = 'medium', badge, right })
         <View style={styles.shrinkable}>
           <View style={styles.nameRow}>
             <AppText variant="label" numberOfLines={1} style={styles.shrinkable}>
-              {author.displayName ?? t('common.deletedUser')}
+              {getDisplayName(author, t)}
             </AppText>
             {badge}
           </View>

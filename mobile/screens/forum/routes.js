@@ -1,1 +1,4 @@
-export default {};
+import EditReplyScreen from './EditReplyScreen';
+import PostDetailScreen from './PostDetailScreen';
+
+export default { PostDetail: PostDetailScreen, EditReply: EditReplyScreen };

@@ -1,0 +1,46 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+
+import { createPost, deletePost, updatePost } from '../../../services/postsApi';
+import { showErrorToast } from '../../../utils/toast';
+import { cacheCreatedPost, cacheUpdatedPost, evictDeletedPost } from './postCache';
+
+/** Publishes the draft as a new post in `cityId`, or saves it over the post `id`. */
+export const useSavePost = ({ id, cityId, draft }) => {
+  const queryClient = useQueryClient();
+
+  const publishPost = async (fields) => {
+    const post = await draft.submit({
+      create: (requestConfig) => createPost({ ...fields, cityId }, requestConfig),
+      update: (createdPost) => updatePost(createdPost.id, fields),
+    });
+    cacheCreatedPost(queryClient, post);
+  };
+
+  const editPost = async (fields) => {
+    cacheUpdatedPost(queryClient, await updatePost(id, fields));
+    await draft.clear();
+  };
+
+  return useMutation({ mutationFn: id ? editPost : publishPost });
+};
+
+/** Changes `isResolved` or `pinnedReplyId`. */
+export const useResolvePost = (id) => {
+  const queryClient = useQueryClient();
+
+  return useMutation({
+    mutationFn: (changes) => updatePost(id, changes),
+    onSuccess: (post) => cacheUpdatedPost(queryClient, post),
+    onError: showErrorToast,
+  });
+};
+
+export const useDeletePost = (id) => {
+  const queryClient = useQueryClient();
+
+  return useMutation({
+    mutationFn: () => deletePost(id),
+    onSuccess: () => evictDeletedPost(queryClient, id),
+    onError: showErrorToast,
+  });
+};
