@@ -1,0 +1,13 @@
+import * as SecureStore from 'expo-secure-store';
+
+const TOKEN_KEY = 'sessionToken';
+
+// A backup that is restored to another iPhone must not carry the session with it.
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const tokenStore = {
+  // Android rejects when its Keystore cannot decrypt the value. The user then signs in again.
+  getToken: () => SecureStore.getItemAsync(TOKEN_KEY, OPTIONS).catch(() => null),
+  setToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token, OPTIONS),
+  clearToken: () => SecureStore.deleteItemAsync(TOKEN_KEY, OPTIONS),
+};

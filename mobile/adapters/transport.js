@@ -1,0 +1,6 @@
+export const createTransport = ({ apiUrl }) => ({
+  apiUrl,
+  // XMLHttpRequest streams a `uri` part from disk and reports progress. Expo's fetch rejects it.
+  axiosAdapter: 'xhr',
+  createFilePart: ({ uri, name, mimeType }) => ({ uri, name, type: mimeType }),
+});
