@@ -1,0 +1,69 @@
+import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { rm } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import path from 'node:path';
+
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+
+import { createTemporaryDirectory, MOBILE_DIRECTORY, runCommand } from './expoProject.js';
+
+const IONICONS_PATH = createRequire(import.meta.url).resolve(
+  '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf',
+);
+
+// Hermes publishes its Linux compiler for x64 only.
+const BYTECODE_FLAGS =
+  process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
+
+let outputDirectory;
+
+const readJson = (filePath) =>
+  JSON.parse(readFileSync(path.join(outputDirectory, filePath), 'utf8'));
+
+// Settings reach the app through its manifest, so the bundles are the same in every variant.
+beforeAll(async () => {
+  outputDirectory = await createTemporaryDirectory();
+  await runCommand(
+    ['expo', 'export', '--source-maps', '--output-dir', outputDirectory, ...BYTECODE_FLAGS],
+    {
+      cwd: MOBILE_DIRECTORY,
+    },
+  );
+});
+
+afterAll(() => rm(outputDirectory, { recursive: true }));
+
+describe.each(['ios', 'android'])('%s bundle', (platform) => {
+  let assets;
+  let sourcePaths;
+
+  beforeAll(() => {
+    const metadata = readJson('metadata.json').fileMetadata[platform];
+    assets = metadata.assets;
+    sourcePaths = readJson(`${metadata.bundle}.map`).sources;
+  });
+
+  const findSources = (pattern) => sourcePaths.filter((sourcePath) => pattern.test(sourcePath));
+
+  test('contains the native adapters', () => {
+    expect(sourcePaths).toContain('/mobile/adapters/nativeAdapters.js');
+  });
+
+  test('contains no development, test or server code', () => {
+    expect(findSources(/^\/(dev|e2e|bench|server|mobile\/test)\/|\.test\.js$/)).toEqual([]);
+  });
+
+  test('contains no browser renderer', () => {
+    expect(findSources(/\/node_modules\/(react-native-web|react-dom)\//)).toEqual([]);
+  });
+
+  test('contains Ionicons and no other font', () => {
+    // An exported asset is named by the MD5 digest of its bytes.
+    const expectedName = createHash('md5').update(readFileSync(IONICONS_PATH)).digest('hex');
+
+    const fonts = assets.filter(({ ext }) => ['ttf', 'otf'].includes(ext));
+
+    expect(fonts.map((font) => path.basename(font.path))).toEqual([expectedName]);
+  });
+});
