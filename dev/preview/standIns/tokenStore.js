@@ -1,0 +1,7 @@
+import { TOKEN_KEY } from '../storageKeys.js';
+
+export const tokenStore = {
+  getToken: async () => localStorage.getItem(TOKEN_KEY),
+  setToken: async (token) => localStorage.setItem(TOKEN_KEY, token),
+  clearToken: async () => localStorage.removeItem(TOKEN_KEY),
+};
