@@ -1,0 +1,86 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+
+import { geocodeAddress } from '../services/geocodingApi';
+
+/** The form values that useAddressPin owns. `record[name]` is the address of a saved record. */
+export const getPinValues = (record, name) => ({
+  lat: record?.lat ?? null,
+  lng: record?.lng ?? null,
+  geocodeId: record?.geocodeId ?? null,
+  pinnedAddress: record?.[name] ?? null,
+});
+
+/**
+ * Keeps a form's `lat` and `lng` in step with its address field `name`. A pin is valid only for
+ * the address that it was set for, and only a match of precision `address` needs no confirmation.
+ */
+export const useAddressPin = ({ form, name, city }) => {
+  const { control, getValues, setValue } = form;
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [addressText, lat, lng, pinnedAddress] = useWatch({
+    control,
+    name: [name, 'lat', 'lng', 'pinnedAddress'],
+  });
+
+  const getAddress = () => getValues(name).trim();
+  const hasUnpinnedAddress = () =>
+    getAddress() !== '' && getAddress() !== getValues('pinnedAddress');
+
+  const setPin = (pin) => {
+    setValue('lat', pin.lat, { shouldDirty: true });
+    setValue('lng', pin.lng, { shouldDirty: true });
+    setValue('geocodeId', pin.geocodeId ?? null);
+    setValue('pinnedAddress', getAddress());
+  };
+
+  const search = useMutation({
+    mutationFn: (address) => geocodeAddress({ address, cityId: city.id }),
+    onSuccess: (match, address) => {
+      const isCurrent = address === getAddress() && hasUnpinnedAddress();
+      if (isCurrent && match.precision === 'address') setPin(match);
+    },
+  });
+
+  // A failure is shown from `search.error`, and leaves the manual pin available.
+  const searchAddress = async () => {
+    if (hasUnpinnedAddress()) await search.mutateAsync(getAddress()).catch(() => {});
+  };
+
+  const openPicker = () => {
+    Keyboard.dismiss();
+    setIsPickerOpen(true);
+  };
+
+  /** Call before submitting. Resolves to false when it opened the picker instead. */
+  const resolvePin = async () => {
+    await searchAddress();
+    if (!hasUnpinnedAddress()) return true;
+    openPicker();
+    return false;
+  };
+
+  const address = addressText.trim();
+  const isPinned = pinnedAddress === address;
+  const isSearchCurrent = !isPinned && search.variables === address;
+
+  return {
+    control,
+    name,
+    city,
+    address,
+    pin: lat === null ? null : { lat, lng },
+    isPinned,
+    match: isSearchCurrent ? search.data : undefined,
+    searchError: isSearchCurrent ? search.error : null,
+    isSearching: search.isPending,
+    isPickerOpen,
+    openPicker,
+    closePicker: () => setIsPickerOpen(false),
+    searchChangedAddress: () => !isSearchCurrent && searchAddress(),
+    resolvePin,
+    setPin,
+  };
+};

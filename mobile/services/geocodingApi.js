@@ -1,0 +1,3 @@
+import client from './client';
+
+export const geocodeAddress = (body) => client.post('/geocode', body);
