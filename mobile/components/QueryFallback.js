@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../constants/theme';
 import EmptyState from './EmptyState';
 import ErrorState from './ErrorState';
+import RowSkeleton from './RowSkeleton';
 
 /** What a query shows in place of its data: the offline state, the error or `skeleton`. */
 const QueryFallback = ({ query, skeleton }) => {
@@ -21,9 +23,19 @@ const QueryFallback = ({ query, skeleton }) => {
 
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')}>
-      {skeleton}
+      {skeleton ?? (
+        <View style={styles.rows}>
+          <RowSkeleton />
+          <RowSkeleton />
+          <RowSkeleton />
+        </View>
+      )}
     </View>
   );
 };
+
+const styles = StyleSheet.create({
+  rows: { gap: spacing.gutter, padding: spacing.md },
+});
 
 export default QueryFallback;

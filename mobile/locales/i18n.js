@@ -1,6 +1,7 @@
 // Hermes lacks Intl.PluralRules, which i18next needs to choose a plural form.
 import 'intl-pluralrules';
 
+import { getLocaleTag } from '@guzhi/contract/common';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
@@ -19,11 +20,6 @@ export const getDeviceLocale = () => {
   };
 };
 
-const getLanguageTag = ({ language, chineseScript }) => {
-  if (language === 'en') return 'en';
-  return chineseScript === 'traditional' ? 'zh-Hant' : 'zh-Hans';
-};
-
 // i18next's own language tag loses the script while the language is English.
 let currentLocale = getDeviceLocale();
 
@@ -31,7 +27,7 @@ const i18n = createInstance();
 
 i18n.use(initReactI18next).init({
   resources: { en: { translation: en }, 'zh-Hans': { translation: zhHans } },
-  lng: getLanguageTag(currentLocale),
+  lng: getLocaleTag(currentLocale),
   fallbackLng: { 'zh-Hant': ['zh-Hans'], default: ['en'] },
   interpolation: { escapeValue: false },
   initAsync: false,
@@ -41,7 +37,7 @@ export const getCurrentLocale = () => currentLocale;
 
 export const applyLocale = ({ language, chineseScript }) => {
   currentLocale = { language, chineseScript };
-  return i18n.changeLanguage(getLanguageTag(currentLocale));
+  return i18n.changeLanguage(getLocaleTag(currentLocale));
 };
 
 export default i18n;

@@ -1,0 +1,115 @@
+export const STORIES = [
+  {
+    author: 'foodie',
+    hoursAgo: 2,
+    title: '士嘉堡饮早茶，十一点前入座真的划算',
+    body: '今早带爸妈去饮茶，三个人点了八笼，连小费不到 70 刀。虾饺皮薄，流沙包要趁热。\n\n周末十点以后就要排队，想坐窗边得九点半前到。',
+    tags: ['美食', '士嘉堡'],
+    photos: [
+      ['dimSum', 0],
+      ['dumplings', 1],
+      ['bakery', 0],
+    ],
+    replies: [
+      {
+        author: 'student',
+        body: '看饿了，没车的话方便去吗？',
+        replies: [{ author: 'foodie', body: '方便，地铁转一趟公交就到门口。' }],
+      },
+      { author: 'designer', body: 'Save room for the egg tarts!' },
+    ],
+  },
+  {
+    author: 'hiker',
+    hoursAgo: 14,
+    title: '下班绕去湖边，拍了一小段',
+    body: '来了六年，还是会被安大略湖的傍晚治愈。风很大，来的话戴好帽子。',
+    tags: ['周末去哪', '摄影'],
+    video: ['lake', 0],
+    replies: [{ author: 'retiree', body: '拍得真好，有点像松花江边。' }],
+  },
+  {
+    author: 'realtor',
+    hoursAgo: 100,
+    title: '北约克主卧出租，步行 6 分钟到地铁',
+    body: '朝南主卧带独立卫生间，家具齐全，月租 1,250 包水电网。签安省标准租约，欢迎先来看房。\n\n更新：已经租出，谢谢大家。',
+    tags: ['租房', '北约克'],
+    photos: [
+      ['room', 0],
+      ['room', 1],
+    ],
+    isResolved: true,
+    replies: [
+      {
+        author: 'student',
+        body: '可以养猫吗？',
+        replies: [{ author: 'realtor', body: '可以的，不过昨天刚租出去了。' }],
+      },
+    ],
+  },
+  {
+    author: 'host',
+    hoursAgo: 26,
+    title: '周三晚上羽毛球，还缺两个人',
+    body: '固定场地，七点到九点，场地费平摊，每人十刀左右。水平不限，有多余的拍子可以借。打完一般去吃宵夜。',
+    tags: ['找搭子', '羽毛球'],
+    photos: [['badminton', 1]],
+    replies: [
+      { author: 'developer', body: "I'm in. I can pick someone up from Finch station." },
+      { author: 'newcomer', body: '冲着宵夜去可以吗？' },
+    ],
+  },
+  {
+    author: 'retiree',
+    hoursAgo: 60,
+    body: '今天包了酸菜馅饺子，给隔壁意大利老两口送去一盘，人家回了一盆千层面。语言不通，照样处成了好邻居。',
+    tags: ['美食', '日常'],
+    photos: [['dumplings', 0]],
+    replies: [
+      { author: 'parent', body: '赵叔，酸菜是自己腌的吗？求方子！' },
+      { author: 'editor', body: '这个故事太好了，想写进下一期杂志。' },
+    ],
+  },
+  {
+    author: 'developer',
+    hoursAgo: 125,
+    title: 'Passed my G test on the second try',
+    body: 'I failed the first time for merging onto the highway at 80. What helped: match the speed of traffic on the ramp, make every shoulder check obvious, and book a mid-morning slot.',
+    tags: ['考驾照', '攻略'],
+    photos: [['driving', 0]],
+    replies: [{ author: 'host', body: '恭喜！以后滑雪你来开。' }],
+  },
+  {
+    author: 'moderator',
+    hoursAgo: 170,
+    title: '提醒：接到中文录音电话，直接挂掉',
+    body: '最近又有邻居接到自称某机构的中文录音，说有文件没领。这类电话都不用理，拿不准就自己去官网查号码打回去。也请转告家里的长辈。',
+    tags: ['防骗', '新移民'],
+    replies: [{ author: 'student', body: '我一周接到三个，第一次真的吓到了。' }],
+  },
+  {
+    author: 'editor',
+    hoursAgo: 260,
+    title: '图书馆的中文书，比我想的多得多',
+    body: '网上预约，可以送到离家最近的分馆，一分钱不花。这个月借了汪曾祺和两本绘本，下雪天正合适。',
+    tags: ['带娃', '攻略'],
+    photos: [['books', 0]],
+  },
+  {
+    author: 'lawyer',
+    hoursAgo: 330,
+    title: 'Looking for volunteers who read Chinese',
+    body: 'We help seniors in Chinatown make sense of government letters on Saturday mornings. No legal background needed, only patience and some Mandarin, Cantonese or Toishanese.',
+    tags: ['volunteering'],
+    replies: [{ author: 'foodie', body: '我会讲广东话和一点台山话，算我一个。' }],
+  },
+];
+
+export const createFollowUp = (guideLink) => ({
+  author: 'newcomer',
+  hoursAgo: 40,
+  title: '登陆满一个月，来交作业',
+  body: `照着 Grace 姐的清单，四天全办完了。刚到的朋友先看这篇：${guideLink}，能少跑很多冤枉路。`,
+  tags: ['新移民', '日常'],
+  replies: [{ author: 'accountant', body: '效率真高，欢迎来到多伦多！' }],
+});

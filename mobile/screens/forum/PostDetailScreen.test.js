@@ -1,0 +1,215 @@
+import { buildAppLink, buildShareUrl } from '@guzhi/contract/links';
+import { createFakeServer } from '@guzhi/dev/fakeServer/createFakeServer';
+import { buildPost, buildUser } from '@guzhi/dev/fakeServer/factories';
+import { buildReply } from '@guzhi/dev/fakeServer/forumFactories';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { openURL } from 'expo-linking';
+
+import { navigationRef } from '../../navigation/navigationRef';
+import { renderScreen } from '../../test/renderApp';
+
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  openURL: jest.fn(async () => true),
+}));
+
+const viewer = buildUser();
+
+const renderPost = async (postFields = {}, replyFields = []) => {
+  const post = buildPost({ replyCount: replyFields.length, ...postFields });
+  const replies = replyFields.map((fields) => buildReply({ postId: post.id, ...fields }));
+  const server = createFakeServer({ user: viewer, records: { posts: [post], replies } });
+  const { adapters } = await renderScreen('PostDetail', { server, params: { id: post.id } });
+  await screen.findByLabelText('Your reply');
+  return { post, replies, server, adapters };
+};
+
+const pressByLabel = async (label) => fireEvent.press(await screen.findByLabelText(label));
+const pressByText = async (text) => fireEvent.press(await screen.findByText(text));
+const typeReply = (body) => fireEvent.changeText(screen.getByLabelText('Your reply'), body);
+
+const sendReply = async (body) => {
+  typeReply(body);
+  await pressByLabel('Send');
+};
+
+describe('Post Detail links', () => {
+  const target = { type: 'post', id: buildPost().id };
+  const url = buildAppLink(target);
+
+  it('opens an external link without the Chinese text around it', async () => {
+    await renderPost({ body: '详情见https://example.com/a，很好' });
+
+    await pressByText('https://example.com/a');
+
+    expect(openURL).toHaveBeenCalledWith('https://example.com/a');
+  });
+
+  it('opens the target of a preview card', async () => {
+    await renderPost({
+      body: url,
+      linkPreviews: [{ ...target, url, isAvailable: true, title: 'Winter tyres' }],
+    });
+
+    await pressByText('Winter tyres');
+
+    await waitFor(() => expect(navigationRef.getCurrentRoute().params).toEqual({ id: target.id }));
+  });
+
+  it('shows "Content unavailable" for a link to a missing target', async () => {
+    await renderPost({ body: url, linkPreviews: [{ ...target, url, isAvailable: false }] });
+
+    expect(await screen.findByText('Content unavailable')).toBeOnTheScreen();
+  });
+
+  it('passes the public link to the share sheet', async () => {
+    const { post, adapters } = await renderPost({ title: 'Dentist?' });
+
+    await pressByLabel('Share');
+    await pressByText('Share to…');
+
+    const expectedUrl = buildShareUrl(adapters.transport.apiUrl, { type: 'post', id: post.id });
+    expect(adapters.shareSheet.shareLink).toHaveBeenCalledWith({
+      title: 'Dentist?',
+      url: expectedUrl,
+    });
+  });
+
+  it('shows no composer when the post returns 404', async () => {
+    await renderScreen('PostDetail', { params: { id: target.id } });
+
+    expect(await screen.findByText('Content unavailable')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Your reply')).not.toBeOnTheScreen();
+  });
+});
+
+describe('Post Detail replies', () => {
+  it('appends a reply and empties the composer', async () => {
+    await renderPost({}, [{ body: 'Answer 1' }]);
+
+    await sendReply('Answer 2');
+
+    await screen.findByText('2 replies');
+    expect(screen.getByText('Answer 2')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Your reply')).toHaveDisplayValue('');
+  });
+
+  it('sends parentId when the user answers a reply', async () => {
+    const { replies } = await renderPost({}, [{ author: buildUser({ displayName: 'Lin' }) }]);
+
+    await pressByLabel('Reply to Lin');
+    await sendReply('Thank you');
+
+    await screen.findByText('Thank you');
+    expect(replies[1].parentId).toBe(replies[0].id);
+  });
+
+  it('keeps the typed text when sending fails', async () => {
+    const { server } = await renderPost();
+    server.failNext('POST /posts/:id/replies', 'timeout');
+
+    await sendReply('Answer 1');
+
+    expect(await screen.findByText(/took too long/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Your reply')).toHaveDisplayValue('Answer 1');
+  });
+
+  it('stores one reply when a retry follows a lost response', async () => {
+    const { server, replies } = await renderPost();
+    server.failNext('POST /posts/:id/replies', 'lost_response');
+    await sendReply('Answer 1');
+    await screen.findByText(/took too long/);
+
+    await sendReply('Answer 1, corrected');
+
+    await screen.findByText('Answer 1, corrected');
+    expect(replies.map((reply) => reply.body)).toEqual(['Answer 1, corrected']);
+  });
+
+  it('restores the typed text after the user backs out', async () => {
+    const { post } = await renderPost();
+    typeReply('Half an answer');
+
+    await pressByLabel('Back');
+    await act(async () => navigationRef.navigate('PostDetail', { id: post.id }));
+
+    expect(await screen.findByDisplayValue('Half an answer')).toBeOnTheScreen();
+  });
+
+  it('rejects a reply of 2,001 characters with the limit', async () => {
+    await renderPost();
+
+    await sendReply('好'.repeat(2001));
+
+    expect(await screen.findByText('Use at most 2000 characters.')).toBeOnTheScreen();
+  });
+
+  it('shows a placeholder for a deleted reply', async () => {
+    await renderPost({}, [{ status: 'deleted', body: null }]);
+
+    expect(await screen.findByText('This reply was deleted.')).toBeOnTheScreen();
+  });
+
+  it('shows an edited reply on return to the post', async () => {
+    await renderPost({}, [{ body: 'Answer 1', author: viewer }]);
+    await pressByLabel(/^Options for/);
+    await pressByText('Edit reply');
+
+    fireEvent.changeText(await screen.findByDisplayValue('Answer 1'), 'Answer 2');
+    await pressByLabel('Save');
+
+    expect(await screen.findByText('Answer 2')).toBeOnTheScreen();
+  });
+
+  it('asks before leaving an unsaved reply edit', async () => {
+    await renderPost({}, [{ body: 'Answer 1', author: viewer }]);
+    await pressByLabel(/^Options for/);
+    await pressByText('Edit reply');
+
+    fireEvent.changeText(await screen.findByDisplayValue('Answer 1'), 'Answer 2');
+    await pressByLabel('Back');
+
+    expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
+  });
+
+  it('deletes a reply after confirmation', async () => {
+    await renderPost({}, [{ author: viewer }]);
+    await pressByLabel(/^Options for/);
+
+    await pressByText('Delete reply');
+    await pressByLabel('Delete');
+
+    expect(await screen.findByText('No replies yet')).toBeOnTheScreen();
+  });
+});
+
+describe('Post Detail author actions', () => {
+  it('resolves the post when its author accepts an answer', async () => {
+    await renderPost({ author: viewer }, [{}]);
+
+    await pressByLabel(/^Options for/);
+    await pressByText('Accept as the answer');
+
+    expect(await screen.findByText('Accepted answer')).toBeOnTheScreen();
+    expect(screen.getByText('Resolved')).toBeOnTheScreen();
+  });
+
+  it('removes a deleted post from Home', async () => {
+    await renderPost({ author: viewer });
+    await pressByLabel('More options');
+
+    await pressByText('Delete post');
+    await pressByLabel('Delete');
+
+    expect(await screen.findByText('Be the first to post here')).toBeOnTheScreen();
+  });
+
+  it('offers no author actions to another user', async () => {
+    await renderPost();
+
+    await pressByLabel('More options');
+
+    await screen.findByText('Copy text');
+    expect(screen.queryByText(/Edit post|Delete post|Mark as resolved/)).not.toBeOnTheScreen();
+  });
+});
