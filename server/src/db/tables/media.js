@@ -1,3 +1,4 @@
+import { isNull } from 'drizzle-orm';
 import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { defineCreatedAt, defineId, defineValueCheck } from '../columns.js';
@@ -14,6 +15,8 @@ export const media = pgTable(
     type: text().notNull(),
     key: text().notNull(),
     thumbKey: text().notNull(),
+    // A transcoded video's earlier file, which cached feeds may still name.
+    originalKey: text(),
     blurhash: text().notNull(),
     width: integer().notNull(),
     height: integer().notNull(),
@@ -26,6 +29,7 @@ export const media = pgTable(
   (table) => [
     index('media_target_index').on(table.targetId, table.position),
     index('media_uploader_index').on(table.uploaderId),
+    index('media_unattached_index').on(table.createdAt).where(isNull(table.targetId)),
     defineValueCheck('media_type_check', table.type, ['image', 'video']),
     defineValueCheck('media_target_type_check', table.targetType, TARGET_TYPES),
   ],

@@ -103,6 +103,7 @@ CREATE TABLE "media" (
 	"type" text NOT NULL,
 	"key" text NOT NULL,
 	"thumb_key" text NOT NULL,
+	"original_key" text,
 	"blurhash" text NOT NULL,
 	"width" integer NOT NULL,
 	"height" integer NOT NULL,
@@ -267,6 +268,7 @@ CREATE INDEX "events_host_index" ON "events" USING btree ("host_id");--> stateme
 CREATE INDEX "rsvps_event_index" ON "rsvps" USING btree ("event_id","state","sequence");--> statement-breakpoint
 CREATE INDEX "media_target_index" ON "media" USING btree ("target_id","position");--> statement-breakpoint
 CREATE INDEX "media_uploader_index" ON "media" USING btree ("uploader_id");--> statement-breakpoint
+CREATE INDEX "media_unattached_index" ON "media" USING btree ("created_at") WHERE "media"."target_id" is null;--> statement-breakpoint
 CREATE INDEX "notifications_user_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "post_tags_feed_index" ON "post_tags" USING btree ("city_id","tag_key","post_created_at","post_id");--> statement-breakpoint
 CREATE INDEX "posts_city_index" ON "posts" USING btree ("city_id","created_at","id");--> statement-breakpoint
