@@ -1,0 +1,56 @@
+import { randomBytes } from 'node:crypto';
+import path from 'node:path';
+
+import { sql } from 'drizzle-orm';
+
+import { runTransaction } from '../../db/transaction.js';
+import { ApiError } from '../../http/ApiError.js';
+import { enqueueJob } from '../../jobs/enqueueJob.js';
+import { addMilliseconds, DAY_MS } from '../../time.js';
+
+const KEY_RANDOM_BYTES = 16;
+
+export const MEDIA_KEY_PATTERN = /^[\w-]{22}\.(jpg|webp|mp4)$/;
+
+export const createMediaKey = (filePath) =>
+  `${randomBytes(KEY_RANDOM_BYTES).toString('base64url')}${path.extname(filePath)}`;
+
+/** The task that deletes files from storage. */
+export const deleteMediaFiles = async ({ storage }, { keys }) => {
+  for (const key of keys) await storage.deleteFile(key);
+};
+
+export const enqueueFileDeletion = (db, keys, jobOptions) =>
+  enqueueJob(db, 'deleteMediaFiles', { keys }, jobOptions);
+
+export const reportStorageError = (logger, error) => {
+  logger.error({ error }, 'media storage failed');
+  return new ApiError('service_unavailable', 'media storage is full or unavailable');
+};
+
+const writeFiles = async ({ storage, logger }, pathsByKey) => {
+  try {
+    for (const [key, filePath] of Object.entries(pathsByKey))
+      await storage.writeFile(key, filePath);
+  } catch (error) {
+    await Promise.allSettled(Object.keys(pathsByKey).map((key) => storage.deleteFile(key)));
+    throw reportStorageError(logger, error);
+  }
+};
+
+/**
+ * Writes files to storage, then calls `saveKeys(tx)`. Their deletion is enqueued first and is
+ * cancelled in that transaction, so a crash at any point leaves no file without a row.
+ */
+export const storeFiles = async (context, pathsByKey, saveKeys) => {
+  const keys = Object.keys(pathsByKey);
+  const jobKey = `deleteMediaFiles:${keys[0]}`;
+  const runAt = addMilliseconds(context.clock.now(), DAY_MS);
+  await enqueueFileDeletion(context.db, keys, { jobKey, runAt });
+
+  await writeFiles(context, pathsByKey);
+  await runTransaction(context, async (tx) => {
+    await saveKeys(tx);
+    await tx.db.execute(sql`select graphile_worker.remove_job(${jobKey})`);
+  });
+};

@@ -1,0 +1,55 @@
+import { randomUUID } from 'node:crypto';
+import path from 'node:path';
+
+import { consumeRateLimit } from '../rateLimits/rateLimitService.js';
+import { detectMediaType } from './detectMediaType.js';
+import { processImage } from './imageProcessing.js';
+import { createMediaKey, reportStorageError, storeFiles } from './mediaFiles.js';
+import { insertMedia } from './mediaQueries.js';
+import { formatMedia } from './mediaViews.js';
+import { receiveUpload } from './receiveUpload.js';
+import { runInTemporaryDirectory } from './temporaryDirectory.js';
+import { enqueueTranscoding } from './transcodeService.js';
+import { processVideo } from './videoProcessing.js';
+
+const saveMedia = async (context, uploaderId, type, processedMedia) => {
+  const { filePath, thumbPath, needsTranscoding, ...properties } = processedMedia;
+  const key = createMediaKey(filePath);
+  const thumbKey = createMediaKey(thumbPath);
+  const columns = { id: randomUUID(), type, key, thumbKey, durationSec: null, ...properties };
+
+  await storeFiles(context, { [key]: filePath, [thumbKey]: thumbPath }, async (tx) => {
+    await insertMedia(tx.db, { ...columns, uploaderId, createdAt: tx.clock.now() });
+    if (needsTranscoding) await enqueueTranscoding(tx.db, columns.id);
+  });
+  return formatMedia(context.config, columns);
+};
+
+/** Stores a processed copy of a local file as an unattached upload. */
+export const createMediaFromFile = (context, uploaderId, inputPath) =>
+  runInTemporaryDirectory(async (outputDirectory) => {
+    const type = await detectMediaType(inputPath);
+    const processedMedia =
+      type === 'image'
+        ? await processImage(inputPath, outputDirectory)
+        : await processVideo(context.videoProcessor, inputPath, outputDirectory);
+    return saveMedia(context, uploaderId, type, processedMedia);
+  });
+
+/** A refused file also counts toward the rate limits, because it costs the same work. */
+export const uploadMedia = async (context, viewer, request) => {
+  await consumeRateLimit(context, 'uploads', viewer.id);
+  // Zero bytes: refuses a user who is already over the limit before the body is read.
+  await consumeRateLimit(context, 'uploadBytes', viewer.id, 0);
+
+  try {
+    return await runInTemporaryDirectory(async (directory) => {
+      const filePath = path.join(directory, 'upload');
+      const byteCount = await receiveUpload(request, filePath);
+      await consumeRateLimit(context, 'uploadBytes', viewer.id, byteCount);
+      return createMediaFromFile(context, viewer.id, filePath);
+    });
+  } catch (error) {
+    throw error.code === 'ENOSPC' ? reportStorageError(context.logger, error) : error;
+  }
+};

@@ -1,0 +1,46 @@
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { enqueueJob } from '../../jobs/enqueueJob.js';
+import { addMilliseconds, DAY_MS } from '../../time.js';
+import { createMediaKey, enqueueFileDeletion, storeFiles } from './mediaFiles.js';
+import { findMedia, switchMediaKey } from './mediaQueries.js';
+import { runInTemporaryDirectory } from './temporaryDirectory.js';
+import { getPlaybackSize } from './videoProcessing.js';
+
+// Feeds that phones have cached still name the original.
+const ORIGINAL_RETENTION_MS = 7 * DAY_MS;
+
+// A named queue runs serially, so transcoding never takes the workers that mail needs.
+export const enqueueTranscoding = (db, mediaId) =>
+  enqueueJob(db, 'transcodeVideo', { mediaId }, { queueName: 'transcodeVideo', maxAttempts: 8 });
+
+const switchToTranscodedFile = async (tx, row, key, size) => {
+  if (await switchMediaKey(tx.db, row, key, size)) {
+    const runAt = addMilliseconds(tx.clock.now(), ORIGINAL_RETENTION_MS);
+    await enqueueFileDeletion(tx.db, [row.key], { runAt });
+  } else {
+    await enqueueFileDeletion(tx.db, [key]);
+  }
+};
+
+/** The task that replaces a video with H.264 at 720p, under a new key. */
+export const transcodeVideo = async (context, { mediaId }) => {
+  const { db, storage, videoProcessor } = context;
+  const row = await findMedia(db, mediaId);
+  if (!row || row.originalKey) return;
+
+  await runInTemporaryDirectory(async (directory) => {
+    const inputPath = path.join(directory, 'original.mp4');
+    const outputPath = path.join(directory, 'transcoded.mp4');
+    await writeFile(inputPath, await storage.openReadStream(row.key));
+    const video = await videoProcessor.probeVideo(inputPath);
+    const size = getPlaybackSize(video);
+    await videoProcessor.transcodeVideo(video, size, outputPath);
+
+    const key = createMediaKey(outputPath);
+    await storeFiles(context, { [key]: outputPath }, (tx) =>
+      switchToTranscodedFile(tx, row, key, size),
+    );
+  });
+};

@@ -1,0 +1,24 @@
+import { requireSuccess } from '@guzhi/dev/apiClient.js';
+import sharp from 'sharp';
+
+/** A sharp instance of one colour. */
+export const drawImage = ({ width = 64, height = 48, background = 'red' } = {}) =>
+  sharp({ create: { width, height, channels: 4, background } });
+
+export const uploadFile = (user, bytes, { name = 'upload', type } = {}) => {
+  const formData = new FormData();
+  formData.append('file', new Blob([bytes], { type }), name);
+  return user.api.post('/media', formData);
+};
+
+export const createTestImage = async (user) =>
+  requireSuccess(uploadFile(user, await drawImage().jpeg().toBuffer()));
+
+/** Requests a media URL from the test server, which does not listen at `PUBLIC_URL`. */
+export const fetchFile = async (server, url, options) => {
+  const response = await fetch(`${server.baseUrl}${new URL(url).pathname}`, options);
+  const bytes = Buffer.from(await response.arrayBuffer());
+  return { status: response.status, headers: Object.fromEntries(response.headers), bytes };
+};
+
+export const getFileStatus = async (server, url) => (await fetchFile(server, url)).status;
