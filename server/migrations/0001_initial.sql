@@ -44,6 +44,10 @@ CREATE TABLE "cities" (
 	"lng" double precision NOT NULL,
 	"time_zone" text NOT NULL,
 	"population" integer NOT NULL,
+	"popularity_rank" integer NOT NULL,
+	"name_keys" text[] NOT NULL,
+	"region_keys" text[] NOT NULL,
+	"search_text" text NOT NULL,
 	CONSTRAINT "cities_source_id_unique" UNIQUE("source_id")
 );
 --> statement-breakpoint
@@ -87,6 +91,43 @@ CREATE TABLE "rsvps" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "rsvps_user_id_event_id_pk" PRIMARY KEY("user_id","event_id"),
 	CONSTRAINT "rsvps_state_check" CHECK ("rsvps"."state" in ('going', 'waitlist', 'cancelled', 'removed'))
+);
+--> statement-breakpoint
+CREATE TABLE "address_packages" (
+	"id" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "addresses" (
+	"id" bigint GENERATED ALWAYS AS IDENTITY (sequence name "addresses_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"grid_cell" integer NOT NULL,
+	"street_name" text NOT NULL,
+	"street_type" text NOT NULL,
+	"street_direction" text NOT NULL,
+	"first_number" integer NOT NULL,
+	"last_number" integer NOT NULL,
+	"number_suffix" text NOT NULL,
+	"city_key" text,
+	"district_key" text,
+	"postcode" text,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	CONSTRAINT "addresses_pk" PRIMARY KEY("grid_cell","street_name","first_number","lat","lng","last_number","number_suffix","street_type","street_direction")
+);
+--> statement-breakpoint
+CREATE TABLE "localities" (
+	"name_key" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	CONSTRAINT "localities_pk" PRIMARY KEY("name_key","lat","lng")
+);
+--> statement-breakpoint
+CREATE TABLE "postcodes" (
+	"code" text NOT NULL,
+	"grid_cell" integer NOT NULL,
+	"is_centroid" boolean NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	CONSTRAINT "postcodes_pk" PRIMARY KEY("code","grid_cell","is_centroid")
 );
 --> statement-breakpoint
 CREATE TABLE "idempotency_keys" (

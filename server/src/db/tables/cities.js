@@ -14,6 +14,12 @@ export const cities = pgTable('cities', {
   lng: doublePrecision().notNull(),
   timeZone: text().notNull(),
   population: integer().notNull(),
+  // 1 is the city that a user most likely means.
+  popularityRank: integer().notNull(),
+  // Matching keys of the city's names, of its region and country, and of their combinations.
+  nameKeys: text().array().notNull(),
+  regionKeys: text().array().notNull(),
+  searchText: text().notNull(),
 });
 
 export const defineCityId = () =>
