@@ -174,14 +174,45 @@ CREATE TABLE "places" (
 	"city_id" uuid NOT NULL,
 	"name_zh" text,
 	"name_en" text,
+	"name_key" text DEFAULT '' NOT NULL,
 	"category" text NOT NULL,
 	"address" text NOT NULL,
 	"lat" double precision NOT NULL,
 	"lng" double precision NOT NULL,
+	"point" "cube" GENERATED ALWAYS AS (cube(array[
+  6371000 * cosd(lat) * cosd(lng),
+  6371000 * cosd(lat) * sind(lng),
+  6371000 * sind(lat)
+])) STORED,
+	"geocode_id" text,
+	"website" text,
+	"phone" text,
+	"service_languages" text[] DEFAULT '{}' NOT NULL,
+	"rating_counts" integer[] DEFAULT '{0,0,0,0,0}' NOT NULL,
+	"rating_count" integer DEFAULT 0 NOT NULL,
+	"rating_avg" double precision DEFAULT 0 NOT NULL,
+	"rating_score" double precision DEFAULT 0 NOT NULL,
 	"created_by" uuid NOT NULL,
 	"status" text DEFAULT 'visible' NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
-	CONSTRAINT "places_status_check" CHECK ("places"."status" in ('visible', 'hidden'))
+	CONSTRAINT "places_status_check" CHECK ("places"."status" in ('visible', 'hidden')),
+	CONSTRAINT "places_category_check" CHECK ("places"."category" in ('restaurant', 'shopping', 'experience', 'service')),
+	CONSTRAINT "places_name_check" CHECK (coalesce("places"."name_zh", "places"."name_en") is not null)
+);
+--> statement-breakpoint
+CREATE TABLE "reviews" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"place_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"rating" integer NOT NULL,
+	"text" text NOT NULL,
+	"has_photos" boolean DEFAULT false NOT NULL,
+	"is_hidden" boolean DEFAULT false NOT NULL,
+	"is_deleted" boolean DEFAULT false NOT NULL,
+	"status" text GENERATED ALWAYS AS (case when is_deleted then 'deleted' when is_hidden then 'hidden' else 'visible' end) STORED,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "reviews_rating_check" CHECK ("reviews"."rating" in (1, 2, 3, 4, 5))
 );
 --> statement-breakpoint
 CREATE TABLE "post_tags" (
@@ -289,6 +320,8 @@ ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" F
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "places" ADD CONSTRAINT "places_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "places" ADD CONSTRAINT "places_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_place_id_places_id_fk" FOREIGN KEY ("place_id") REFERENCES "public"."places"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "post_tags" ADD CONSTRAINT "post_tags_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "post_tags" ADD CONSTRAINT "post_tags_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "posts" ADD CONSTRAINT "posts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -311,6 +344,16 @@ CREATE INDEX "media_target_index" ON "media" USING btree ("target_id","position"
 CREATE INDEX "media_uploader_index" ON "media" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "media_unattached_index" ON "media" USING btree ("created_at") WHERE "media"."target_id" is null;--> statement-breakpoint
 CREATE INDEX "notifications_user_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "places_rating_index" ON "places" USING btree ("city_id","rating_score","created_at","id");--> statement-breakpoint
+CREATE INDEX "places_newest_index" ON "places" USING btree ("city_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "places_distance_index" ON "places" USING gist ("city_id","point");--> statement-breakpoint
+CREATE INDEX "places_category_rating_index" ON "places" USING btree ("city_id","category","rating_score","created_at","id");--> statement-breakpoint
+CREATE INDEX "places_category_newest_index" ON "places" USING btree ("city_id","category","created_at","id");--> statement-breakpoint
+CREATE INDEX "places_category_distance_index" ON "places" USING gist ("city_id","category","point");--> statement-breakpoint
+CREATE UNIQUE INDEX "reviews_author_place_index" ON "reviews" USING btree ("author_id","place_id");--> statement-breakpoint
+CREATE INDEX "reviews_place_index" ON "reviews" USING btree ("place_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "reviews_photo_index" ON "reviews" USING btree ("place_id","created_at") WHERE "reviews"."has_photos";--> statement-breakpoint
+CREATE INDEX "reviews_author_index" ON "reviews" USING btree ("author_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "post_tags_feed_index" ON "post_tags" USING btree ("city_id","tag_key","post_created_at","post_id");--> statement-breakpoint
 CREATE INDEX "posts_city_index" ON "posts" USING btree ("city_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "posts_author_index" ON "posts" USING btree ("author_id","created_at","id");--> statement-breakpoint
