@@ -164,7 +164,9 @@ CREATE TABLE "notifications" (
 	"target_type" text NOT NULL,
 	"target_id" uuid NOT NULL,
 	"actor_id" uuid,
-	"details" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"reply_id" uuid,
+	"announcement_id" uuid,
+	"is_mail_pending" boolean NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"read_at" timestamp (3) with time zone
 );
@@ -297,6 +299,7 @@ CREATE TABLE "users" (
 	"status" text DEFAULT 'active' NOT NULL,
 	"is_hidden" boolean DEFAULT false NOT NULL,
 	"push_token" text,
+	"notification_switches" jsonb DEFAULT '{}'::jsonb NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "users_email_unique" UNIQUE("email"),
 	CONSTRAINT "users_language_check" CHECK ("users"."language" in ('zh', 'en')),
@@ -318,6 +321,8 @@ ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id
 ALTER TABLE "media" ADD CONSTRAINT "media_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_reply_id_replies_id_fk" FOREIGN KEY ("reply_id") REFERENCES "public"."replies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_announcement_id_event_announcements_id_fk" FOREIGN KEY ("announcement_id") REFERENCES "public"."event_announcements"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "places" ADD CONSTRAINT "places_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "places" ADD CONSTRAINT "places_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_place_id_places_id_fk" FOREIGN KEY ("place_id") REFERENCES "public"."places"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -344,6 +349,8 @@ CREATE INDEX "media_target_index" ON "media" USING btree ("target_id","position"
 CREATE INDEX "media_uploader_index" ON "media" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "media_unattached_index" ON "media" USING btree ("created_at") WHERE "media"."target_id" is null;--> statement-breakpoint
 CREATE INDEX "notifications_user_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
+CREATE INDEX "notifications_announcement_index" ON "notifications" USING btree ("announcement_id") WHERE "notifications"."announcement_id" is not null;--> statement-breakpoint
 CREATE INDEX "places_rating_index" ON "places" USING btree ("city_id","rating_score","created_at","id");--> statement-breakpoint
 CREATE INDEX "places_newest_index" ON "places" USING btree ("city_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "places_distance_index" ON "places" USING gist ("city_id","point");--> statement-breakpoint

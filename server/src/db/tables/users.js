@@ -1,6 +1,6 @@
 import { CHINESE_SCRIPTS, LANGUAGES } from '@guzhi/contract/common';
 import { ROLES, USER_STATUSES } from '@guzhi/contract/users';
-import { boolean, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { defineCreatedAt, defineId, defineValueCheck } from '../columns.js';
 import { cities } from './cities.js';
@@ -23,6 +23,8 @@ export const users = pgTable(
     status: text().notNull().default('active'),
     isHidden: boolean().notNull().default(false),
     pushToken: text(),
+    // Only the switches that the user changed, such as {"replies.email": false}.
+    notificationSwitches: jsonb().notNull().default({}),
     createdAt: defineCreatedAt(),
   },
   (table) => [
