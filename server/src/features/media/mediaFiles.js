@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { sql } from 'drizzle-orm';
@@ -14,6 +15,13 @@ export const MEDIA_KEY_PATTERN = /^[\w-]{22}\.(jpg|webp|mp4)$/;
 
 export const createMediaKey = (filePath) =>
   `${randomBytes(KEY_RANDOM_BYTES).toString('base64url')}${path.extname(filePath)}`;
+
+/** Copies a stored file into `directory`, and returns the copy's path. */
+export const downloadFile = async (storage, key, directory) => {
+  const filePath = path.join(directory, key);
+  await writeFile(filePath, await storage.openReadStream(key));
+  return filePath;
+};
 
 /** The task that deletes files from storage. */
 export const deleteMediaFiles = async ({ storage }, { keys }) => {

@@ -1,7 +1,8 @@
+import { idParamsSchema } from '@guzhi/contract/common';
 import { mediaSchema } from '@guzhi/contract/media';
 import * as z from 'zod';
 
-import { uploadMedia } from './mediaService.js';
+import { copyImage, uploadMedia } from './mediaService.js';
 import { serveMediaFile } from './serveMediaFile.js';
 
 const UPLOAD_BODY_SCHEMA = {
@@ -26,6 +27,15 @@ export const mediaRoutes = [
     status: 201,
     response: mediaSchema,
     handle: (context, { c, viewer }) => uploadMedia(context, viewer, c.env.incoming),
+  },
+  {
+    method: 'post',
+    path: '/media/:id/copy',
+    summary: "Copy one of the viewer's images, to attach it to other content",
+    params: idParamsSchema,
+    status: 201,
+    response: mediaSchema,
+    handle: (context, { viewer, params }) => copyImage(context, viewer, params.id),
   },
   {
     method: 'get',

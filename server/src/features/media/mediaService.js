@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 
+import { ApiError } from '../../http/ApiError.js';
 import { consumeRateLimit } from '../rateLimits/rateLimitService.js';
 import { detectMediaType } from './detectMediaType.js';
 import { processImage } from './imageProcessing.js';
-import { createMediaKey, reportStorageError, storeFiles } from './mediaFiles.js';
-import { insertMedia } from './mediaQueries.js';
+import { createMediaKey, downloadFile, reportStorageError, storeFiles } from './mediaFiles.js';
+import { findMedia, insertMedia } from './mediaQueries.js';
 import { formatMedia } from './mediaViews.js';
 import { receiveUpload } from './receiveUpload.js';
 import { runInTemporaryDirectory } from './temporaryDirectory.js';
@@ -52,4 +53,20 @@ export const uploadMedia = async (context, viewer, request) => {
   } catch (error) {
     throw error.code === 'ENOSPC' ? reportStorageError(context.logger, error) : error;
   }
+};
+
+/** Makes a new upload from one of the viewer's images, because an upload has only one target. */
+export const copyImage = async (context, viewer, mediaId) => {
+  const row = await findMedia(context.db, mediaId);
+  if (row?.uploaderId !== viewer.id || row.type !== 'image') {
+    throw new ApiError('media_not_found', `media ${mediaId} is not an image of user ${viewer.id}`);
+  }
+  await consumeRateLimit(context, 'uploads', viewer.id);
+
+  const { type, key, thumbKey, blurhash, width, height } = row;
+  return runInTemporaryDirectory(async (directory) => {
+    const filePath = await downloadFile(context.storage, key, directory);
+    const thumbPath = await downloadFile(context.storage, thumbKey, directory);
+    return saveMedia(context, viewer.id, type, { filePath, thumbPath, blurhash, width, height });
+  });
 };

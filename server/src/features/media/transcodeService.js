@@ -1,9 +1,8 @@
-import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { enqueueJob } from '../../jobs/enqueueJob.js';
 import { addMilliseconds, DAY_MS } from '../../time.js';
-import { createMediaKey, enqueueFileDeletion, storeFiles } from './mediaFiles.js';
+import { createMediaKey, downloadFile, enqueueFileDeletion, storeFiles } from './mediaFiles.js';
 import { findMedia, switchMediaKey } from './mediaQueries.js';
 import { runInTemporaryDirectory } from './temporaryDirectory.js';
 import { getPlaybackSize } from './videoProcessing.js';
@@ -31,9 +30,8 @@ export const transcodeVideo = async (context, { mediaId }) => {
   if (!row || row.originalKey) return;
 
   await runInTemporaryDirectory(async (directory) => {
-    const inputPath = path.join(directory, 'original.mp4');
+    const inputPath = await downloadFile(storage, row.key, directory);
     const outputPath = path.join(directory, 'transcoded.mp4');
-    await writeFile(inputPath, await storage.openReadStream(row.key));
     const video = await videoProcessor.probeVideo(inputPath);
     const size = getPlaybackSize(video);
     await videoProcessor.transcodeVideo(video, size, outputPath);

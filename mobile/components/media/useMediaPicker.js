@@ -1,0 +1,72 @@
+import { MAX_VIDEO_BYTES, MAX_VIDEO_DURATION_SEC } from '@guzhi/contract/limits';
+import { isVideoTooLong } from '@guzhi/contract/media';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAdapters } from '../../hooks/useAdapters';
+import { getErrorMessage } from '../../utils/errorMessages';
+import { formatDuration } from './mediaFormat';
+
+const countMegabytes = (byteCount) => Math.ceil(byteCount / 1024 ** 2);
+
+/** A picker may not know the duration. The server then decides. */
+const getVideoErrorMessage = ({ durationMs, byteCount }, t) => {
+  if (durationMs && isVideoTooLong(durationMs / 1000)) {
+    return t('media.videoTooLong', {
+      duration: formatDuration(durationMs / 1000),
+      minutes: MAX_VIDEO_DURATION_SEC / 60,
+    });
+  }
+  if (byteCount > MAX_VIDEO_BYTES) {
+    return t('media.videoTooLarge', {
+      megabytes: countMegabytes(byteCount),
+      maxMegabytes: countMegabytes(MAX_VIDEO_BYTES),
+    });
+  }
+  return null;
+};
+
+/** Adds picked files to `uploads`. `errorMessage` explains a refused file or a failed upload. */
+export const useMediaPicker = ({ items, maxImageCount, addFile }) => {
+  const { t } = useTranslation();
+  const { mediaPicker, crashReporter } = useAdapters();
+  const [isPicking, setIsPicking] = useState(false);
+  const [pickErrorMessage, setPickErrorMessage] = useState(null);
+
+  const runPicker = async (pickFiles) => {
+    setIsPicking(true);
+    setPickErrorMessage(null);
+    try {
+      await pickFiles();
+    } catch (error) {
+      crashReporter.recordError(error);
+      setPickErrorMessage(t('media.pickFailed'));
+    }
+    setIsPicking(false);
+  };
+
+  const pickImages = async () => {
+    const shouldReplace = maxImageCount === 1;
+    const limit = shouldReplace ? 1 : maxImageCount - items.length;
+    // The picker of an older Android version ignores the limit.
+    const images = (await mediaPicker.pickImages({ limit })).slice(0, limit);
+    for (const image of images) await addFile(image, { shouldReplace });
+  };
+
+  const pickVideo = async () => {
+    const video = await mediaPicker.pickVideo();
+    if (!video) return;
+    const errorMessage = getVideoErrorMessage(video, t);
+    if (errorMessage) setPickErrorMessage(errorMessage);
+    else await addFile(video);
+  };
+
+  const uploadError = items.find((item) => item.status === 'failed')?.error;
+
+  return {
+    isPicking,
+    errorMessage: pickErrorMessage ?? (uploadError && getErrorMessage(uploadError, t)),
+    pickImages: () => runPicker(pickImages),
+    pickVideo: () => runPicker(pickVideo),
+  };
+};
