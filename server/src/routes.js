@@ -1,6 +1,12 @@
 import { authRoutes } from './features/auth/authRoutes.js';
+import { eventRoutes } from './features/events/eventRoutes.js';
+import { cityRoutes } from './features/cities/cityRoutes.js';
 import { healthRoutes } from './features/health/healthRoutes.js';
 import { homeRoutes } from './features/home/homeRoutes.js';
+import { mediaRoutes } from './features/media/mediaRoutes.js';
+import { notificationRoutes } from './features/notifications/notificationRoutes.js';
+import { placeRoutes } from './features/places/placeRoutes.js';
+import { reviewRoutes } from './features/places/reviewRoutes.js';
 import { postRoutes } from './features/posts/postRoutes.js';
 import { replyRoutes } from './features/posts/replyRoutes.js';
 import { userRoutes } from './features/users/userRoutes.js';
@@ -9,7 +15,13 @@ export const ROUTES = [
   ...healthRoutes,
   ...authRoutes,
   ...userRoutes,
+  ...cityRoutes,
   ...homeRoutes,
+  ...mediaRoutes,
   ...postRoutes,
   ...replyRoutes,
+  ...placeRoutes,
+  ...reviewRoutes,
+  ...eventRoutes,
+  ...notificationRoutes,
 ];

@@ -1,5 +1,7 @@
 import { createDatabase, createPool } from '../db/connection.js';
 import { createAppleIdentityProvider } from './appleIdentityProvider.js';
+import { createDirectoryStorage } from './directoryStorage.js';
+import { ffmpegVideoProcessor } from './ffmpegVideoProcessor.js';
 import { createGoogleIdentityProvider } from './googleIdentityProvider.js';
 import { createLogger } from './logger.js';
 import { createSmtpMailer } from './smtpMailer.js';
@@ -12,6 +14,8 @@ export const createAdapters = (config) => {
     db: createDatabase(createPool({ databaseUrl, poolSize, logger })),
     clock: { now: () => new Date() },
     mailer: createSmtpMailer(config),
+    storage: createDirectoryStorage(config.mediaDirectory),
+    videoProcessor: ffmpegVideoProcessor,
     identityProviders: {
       apple: config.apple && createAppleIdentityProvider(config.apple, logger),
       google: config.google && createGoogleIdentityProvider(config.google),

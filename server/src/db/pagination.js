@@ -15,6 +15,9 @@ const CURSOR_VALUE_SCHEMAS = {
   PgUUID: z.guid(),
 };
 
+const buildCursorSchema = (sortColumns) =>
+  z.tuple(Object.values(sortColumns).map((column) => CURSOR_VALUE_SCHEMAS[column.columnType]));
+
 const encodeCursor = (values) => Buffer.from(JSON.stringify(values)).toString('base64url');
 
 const decodeCursor = (cursor, cursorSchema) => {
@@ -29,12 +32,18 @@ const decodeCursor = (cursor, cursorSchema) => {
  * Defines a prepared keyset query: `(db, {cursor, limit, ...values}) => {items, nextCursor}`.
  *
  * `sortColumns` maps selected field names to their columns; together they must be unique.
+ * When one is an SQL expression, `cursorSchema` gives the zod tuple of their values.
  * `buildQuery(db, cursorFilter)` returns the select, with `cursorFilter` in its where clause.
  */
-export const definePageQuery = ({ name, sortColumns, isAscending = false, buildQuery }) => {
+export const definePageQuery = ({
+  name,
+  sortColumns,
+  cursorSchema = buildCursorSchema(sortColumns),
+  isAscending = false,
+  buildQuery,
+}) => {
   const fields = Object.keys(sortColumns);
   const columns = Object.values(sortColumns);
-  const cursorSchema = z.tuple(columns.map((column) => CURSOR_VALUE_SCHEMAS[column.columnType]));
   const placeholders = fields.map((field) => sql.placeholder(`cursor.${field}`));
   const cursorFilter = isAscending
     ? sql`${columns} > ${placeholders}`

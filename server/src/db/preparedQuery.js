@@ -1,3 +1,5 @@
+import { getTableName, sql } from 'drizzle-orm';
+
 /**
  * Returns `(db, values) => rows`. The SQL is built once and runs as a named statement, which is
  * what makes a hot read fast. `values` fills the query's `sql.placeholder`s.
@@ -9,3 +11,11 @@ export const definePreparedQuery = (name, buildQuery) => {
     return statements.get(db).execute(values);
   };
 };
+
+/** Returns `(db, row) => Promise`, where `row` has every one of `fields`. */
+export const definePreparedInsert = (table, fields) =>
+  definePreparedQuery(`insert_${getTableName(table)}`, (db) =>
+    db
+      .insert(table)
+      .values(Object.fromEntries(fields.map((field) => [field, sql.placeholder(field)]))),
+  );

@@ -18,7 +18,8 @@ export const parseInput = (schema, input) => {
 export const readJsonBody = async (request, maxBytes) => {
   try {
     const length = request.headers['content-length'];
-    return JSON.parse(await getRawBody(request, { length, limit: maxBytes, encoding: true }));
+    const text = await getRawBody(request, { length, limit: maxBytes, encoding: true });
+    return JSON.parse(text || '{}');
   } catch (error) {
     if (error.type === 'entity.too.large') {
       throw new ApiError('too_large', `the request body must be at most ${maxBytes} bytes`);

@@ -1,14 +1,29 @@
 import { deleteExpiredCredentials } from '../features/auth/sessionService.js';
+import { sendEventReminder } from '../features/events/eventReminders.js';
+import { deleteExpiredUploads } from '../features/media/mediaAttachments.js';
+import { deleteMediaFiles } from '../features/media/mediaFiles.js';
+import { transcodeVideo } from '../features/media/transcodeService.js';
+import {
+  sendNotificationMail,
+  sendReplyDigest,
+} from '../features/notifications/notificationMail.js';
 import { deleteExpiredRateLimits } from '../features/rateLimits/rateLimitService.js';
 
 /** Each task is `(context, payload) => Promise`. A task that throws is retried with backoff. */
 export const TASKS = {
   deleteExpiredCredentials,
   deleteExpiredRateLimits,
+  deleteExpiredUploads,
+  deleteMediaFiles,
+  transcodeVideo,
+  sendEventReminder,
+  sendNotificationMail,
+  sendReplyDigest,
 };
 
 /** In UTC. */
 export const CRONTAB = `
 10 * * * * deleteExpiredRateLimits
+15 * * * * deleteExpiredUploads
 20 4 * * * deleteExpiredCredentials
 `;

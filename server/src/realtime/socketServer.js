@@ -3,6 +3,7 @@ import { Server } from 'socket.io';
 
 import { createPool } from '../db/connection.js';
 import { authenticateToken } from '../features/auth/sessionService.js';
+import { addEventSubscriptionListeners } from '../features/events/eventRealtime.js';
 import { readBearerToken } from '../http/access.js';
 import { ApiError } from '../http/ApiError.js';
 import { getSessionRoom, getUserRoom } from './rooms.js';
@@ -38,6 +39,7 @@ export const createSocketServer = (context) => {
   io.on('connection', (socket) => {
     const { viewer } = socket.data;
     socket.join([getUserRoom(viewer.id), getSessionRoom(viewer.sessionId)]);
+    addEventSubscriptionListeners(context, socket);
   });
 
   return {

@@ -1,11 +1,14 @@
 import { truncateText } from '@guzhi/contract/text';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
+import { definePreparedQuery } from '../../db/preparedQuery.js';
+import { events } from '../../db/tables/events.js';
 import { places } from '../../db/tables/places.js';
 import { posts } from '../../db/tables/posts.js';
 import { pickLocalizedText } from '../../text/localization.js';
 import { buildMediaUrl, selectThumbKey } from '../media/mediaViews.js';
-import { buildVisibilityFilter } from '../visibility/visibilityFilter.js';
+import { selectPlaceCoverTargetId } from '../media/placePhotos.js';
+import { buildVisibilityFilter, VIEWER_PLACEHOLDER } from '../visibility/visibilityFilter.js';
 
 const UNTITLED_POST_EXCERPT_LENGTH = 40;
 
@@ -20,16 +23,37 @@ const SOURCES = {
   place: {
     table: places,
     isListed: eq(places.status, 'visible'),
-    fields: { nameZh: places.nameZh, nameEn: places.nameEn },
+    fields: {
+      nameZh: places.nameZh,
+      nameEn: places.nameEn,
+      thumbKey: selectThumbKey(selectPlaceCoverTargetId(VIEWER_PLACEHOLDER)),
+    },
     formatTitle: (row, viewer) => pickLocalizedText(viewer, row.nameZh, row.nameEn),
+  },
+  event: {
+    table: events,
+    isListed: eq(events.isHidden, false),
+    fields: { title: events.title },
+    formatTitle: (row) => row.title,
   },
 };
 
-const selectSummaryRows = (db, viewer, { table, isListed, fields }, ids) =>
-  db
-    .select({ ...fields, id: table.id, thumbKey: selectThumbKey(table.id) })
-    .from(table)
-    .where(and(inArray(table.id, ids), isListed, buildVisibilityFilter(viewer, table)));
+const defineSummaryQuery = (type, { table, isListed, fields }) =>
+  definePreparedQuery(`select_${type}_summaries`, (db) => {
+    const isRequested = sql`${table.id} = any(${sql.placeholder('ids')})`;
+    return db
+      .select({
+        id: table.id,
+        thumbKey: selectThumbKey(table.id),
+        ...fields,
+      })
+      .from(table)
+      .where(and(isRequested, isListed, buildVisibilityFilter(VIEWER_PLACEHOLDER, table)));
+  });
+
+const SUMMARY_QUERIES = Object.fromEntries(
+  Object.entries(SOURCES).map(([type, source]) => [type, defineSummaryQuery(type, source)]),
+);
 
 /**
  * Returns `{type, id, isAvailable, title?, imageUrl?}` for each `{type, id}` in `targets`, in the
@@ -40,7 +64,7 @@ export const getContentSummaries = async ({ db, config }, viewer, targets) => {
   for (const [type, source] of Object.entries(SOURCES)) {
     const ids = targets.filter((target) => target.type === type).map((target) => target.id);
     if (ids.length === 0) continue;
-    for (const row of await selectSummaryRows(db, viewer, source, ids)) {
+    for (const row of await SUMMARY_QUERIES[type](db, { ids, viewerId: viewer.id })) {
       summaries.set(`${type}/${row.id}`, {
         title: source.formatTitle(row, viewer),
         imageUrl: buildMediaUrl(config, row.thumbKey) ?? undefined,

@@ -2,6 +2,7 @@ import { runTransaction } from '../../db/transaction.js';
 import { createInputError, createNotFoundError, requireOwner } from '../../http/ApiError.js';
 import { requireCity } from '../cities/cityQueries.js';
 import { createOnce } from '../idempotency/createOnce.js';
+import { attachMedia, deleteTargetMedia } from '../media/mediaAttachments.js';
 import { consumeRateLimit } from '../rateLimits/rateLimitService.js';
 import { buildBodyPreview } from './bodyPreview.js';
 import { insertPost, isPlaceVisible, lockVisiblePost, updatePostRow } from './postQueries.js';
@@ -50,6 +51,7 @@ export const createPost = async (context, viewer, input, idempotencyKey) => {
       authorId: viewer.id,
       createdAt: tx.clock.now(),
     });
+    await attachMedia(tx, viewer, { type: 'post', id }, input.mediaIds);
     await syncPostTags(tx.db, post);
   });
   return getPost(context, viewer, postId);
@@ -57,6 +59,7 @@ export const createPost = async (context, viewer, input, idempotencyKey) => {
 
 const editContent = async (tx, viewer, postId, content) => {
   await checkPlace(tx.db, viewer, content.placeId);
+  await attachMedia(tx, viewer, { type: 'post', id: postId }, content.mediaIds);
   const changes = { ...buildContentColumns(content), editedAt: tx.clock.now() };
   await syncPostTags(tx.db, await updatePostRow(tx.db, postId, changes));
 };
@@ -77,6 +80,7 @@ export const updatePost = async (context, viewer, postId, input) => {
 
 /** The one way to change a post's status. `deleted` also erases its content. */
 export const setPostStatus = async (tx, postId, status) => {
+  if (status === 'deleted') await deleteTargetMedia(tx, { type: 'post', id: postId });
   const changes = status === 'deleted' ? { status, ...ERASED_CONTENT } : { status };
   await syncPostTags(tx.db, await updatePostRow(tx.db, postId, changes));
 };

@@ -2,7 +2,7 @@ import { and, eq, exists, isNull, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import { definePageQuery } from '../../db/pagination.js';
-import { definePreparedQuery } from '../../db/preparedQuery.js';
+import { definePreparedInsert, definePreparedQuery } from '../../db/preparedQuery.js';
 import { posts, replies } from '../../db/tables/posts.js';
 import { users } from '../../db/tables/users.js';
 import { USER_SUMMARY_FIELDS } from '../users/userSummary.js';
@@ -63,17 +63,15 @@ export const selectVisibleReply = definePreparedQuery('select_visible_reply', (d
   selectReplies(db).where(and(eq(replies.id, sql.placeholder('replyId')), isReplyVisible)),
 );
 
-export const insertReply = definePreparedQuery('insert_reply', (db) =>
-  db.insert(replies).values({
-    id: sql.placeholder('id'),
-    postId: sql.placeholder('postId'),
-    parentId: sql.placeholder('parentId'),
-    parentSequence: sql.placeholder('parentSequence'),
-    authorId: sql.placeholder('authorId'),
-    body: sql.placeholder('body'),
-    createdAt: sql.placeholder('createdAt'),
-  }),
-);
+export const insertReply = definePreparedInsert(replies, [
+  'id',
+  'postId',
+  'parentId',
+  'parentSequence',
+  'authorId',
+  'body',
+  'createdAt',
+]);
 
 /** Locks the reply's post, as every write to a thread does, then reads the reply. */
 export const lockReply = async (db, replyId) => {

@@ -44,7 +44,7 @@ export const createReply = async (context, viewer, { postId, parentId, body }, i
       targetType: 'post',
       targetId: postId,
       actorId: viewer.id,
-      details: { replyId: id },
+      replyId: id,
     });
   });
   return getReply(context, viewer, replyId);

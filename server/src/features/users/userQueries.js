@@ -34,3 +34,9 @@ export const selectMe = definePreparedQuery('select_me', (db) =>
 
 export const updateUser = (db, userId, changes) =>
   db.update(users).set(changes).where(eq(users.id, userId));
+
+export const lockUser = async (db, userId) =>
+  (await db.select().from(users).where(eq(users.id, userId)).for('no key update'))[0];
+
+export const findUser = async (db, userId) =>
+  (await db.select().from(users).where(eq(users.id, userId)))[0];

@@ -1,8 +1,9 @@
 import { runTransaction } from '../../db/transaction.js';
 import { createSuspendedError } from '../../http/ApiError.js';
 import { requireCity } from '../cities/cityQueries.js';
+import { attachImage } from '../media/mediaAttachments.js';
 import { buildMediaUrl } from '../media/mediaViews.js';
-import { selectMe, updateUser } from './userQueries.js';
+import { lockUser, selectMe, updateUser } from './userQueries.js';
 
 const FIELDS_ALLOWED_WHILE_SUSPENDED = ['language', 'chineseScript', 'pushToken'];
 
@@ -24,6 +25,8 @@ export const updateMe = async (context, viewer, input) => {
   }
   const { avatarId, ...changes } = input;
   await runTransaction(context, async (tx) => {
+    await lockUser(tx.db, viewer.id);
+    await attachImage(tx, viewer, { type: 'user', id: viewer.id }, avatarId);
     if (changes.cityId) await requireCity(tx.db, changes.cityId);
     if (Object.keys(changes).length > 0) await updateUser(tx.db, viewer.id, changes);
   });

@@ -1,14 +1,15 @@
 import { and, eq, or, sql } from 'drizzle-orm';
 
 import { blocks } from '../../db/tables/blocks.js';
-import { places } from '../../db/tables/places.js';
+import { events, isRsvpActive, rsvps } from '../../db/tables/events.js';
+import { places, reviews } from '../../db/tables/places.js';
 import { posts, replies } from '../../db/tables/posts.js';
 import { users } from '../../db/tables/users.js';
 
 /** Pass this as `viewer` in a prepared query, and give `viewerId` when running it. */
 export const VIEWER_PLACEHOLDER = { id: sql.placeholder('viewerId') };
 
-const selectBlockedUserIds = (viewer) => sql`(
+export const selectBlockedUserIds = (viewer) => sql`(
   select ${blocks.blockedId} from ${blocks} where ${eq(blocks.blockerId, viewer.id)}
   union all
   select ${blocks.blockerId} from ${blocks} where ${eq(blocks.blockedId, viewer.id)}
@@ -40,10 +41,22 @@ const buildUserFilter = (viewer) =>
     buildBlockFilter(viewer, users.id),
   );
 
+// A hidden event stays readable to its attendees too, so that they can still cancel.
+const buildEventFilter = (viewer) => {
+  const isViewerRsvp = and(eq(rsvps.userId, viewer.id), eq(rsvps.eventId, events.id));
+  const isAttendee = sql`exists (select from ${rsvps} where ${and(isViewerRsvp, isRsvpActive)})`;
+  return and(
+    or(sql`not ${events.isHidden}`, eq(events.hostId, viewer.id), isAttendee),
+    buildBlockFilter(viewer, events.hostId),
+  );
+};
+
 const FILTER_BUILDERS = new Map([
   [posts, buildAuthoredFilter],
   [replies, buildAuthoredFilter],
   [places, buildPlaceFilter],
+  [reviews, buildAuthoredFilter],
+  [events, buildEventFilter],
   [users, buildUserFilter],
 ]);
 
