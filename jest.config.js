@@ -18,6 +18,14 @@ const PLATFORM_SPECIFIC_TESTS = [
   '<rootDir>/mobile/index.test.js',
 ];
 
+const SETUP_FILES = [
+  'react-native-gesture-handler/jestSetup',
+  '<rootDir>/dev/jest/mockNativeLibraries.js',
+  '<rootDir>/dev/jest/removeBuiltIns.js',
+];
+
+const ACCEPTANCE_SUPPORT = '<rootDir>/e2e/acceptance/support';
+
 const createProject = (displayName, platform, options) => ({
   displayName,
   preset: path.dirname(mobileRequire.resolve(`jest-expo/${platform}/jest-preset`)),
@@ -36,14 +44,19 @@ const createProject = (displayName, platform, options) => ({
   transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
   // Metro also reads this entry. The worklets plugin does not recognize the CommonJS build.
   moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
-  setupFiles: [
-    'react-native-gesture-handler/jestSetup',
-    '<rootDir>/dev/jest/mockNativeLibraries.js',
-    '<rootDir>/dev/jest/removeBuiltIns.js',
-  ],
+  setupFiles: SETUP_FILES,
   setupFilesAfterEnv: ['<rootDir>/dev/jest/configureTests.js'],
   ...options,
 });
+
+const createAcceptanceProject = (platform) =>
+  createProject(`acceptance-${platform}`, platform, {
+    testMatch: ['<rootDir>/e2e/acceptance/**/*.test.js'],
+    testEnvironment: `${ACCEPTANCE_SUPPORT}/NetworkEnvironment.mjs`,
+    setupFiles: [...SETUP_FILES, `${ACCEPTANCE_SUPPORT}/restoreFetch.js`],
+    globalSetup: `${ACCEPTANCE_SUPPORT}/globalSetup.mjs`,
+    globalTeardown: `${ACCEPTANCE_SUPPORT}/globalTeardown.mjs`,
+  });
 
 export default {
   // With a cold cache, a file's first test also transforms React Native's lazily loaded modules.
@@ -53,5 +66,7 @@ export default {
       testMatch: ['<rootDir>/mobile/**/*.test.js', '<rootDir>/dev/{jest,fakeServer}/**/*.test.js'],
     }),
     createProject('android', 'android', { testMatch: PLATFORM_SPECIFIC_TESTS }),
+    createAcceptanceProject('ios'),
+    createAcceptanceProject('android'),
   ],
 };

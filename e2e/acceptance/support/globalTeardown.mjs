@@ -1,0 +1,3 @@
+export default function stopAcceptanceServer() {
+  return globalThis.stopServerProcess();
+}

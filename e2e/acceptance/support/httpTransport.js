@@ -1,0 +1,14 @@
+import { openAsBlob } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+
+// The app resolves axios to its React Native build, which has no adapter for Node's sockets.
+import nodeAxios from 'axios/dist/node/axios.cjs';
+
+import { getApiUrl } from '../../support/backend.js';
+
+export const httpTransport = {
+  apiUrl: getApiUrl(),
+  axiosAdapter: (config) => nodeAxios.getAdapter('http')({ ...config, proxy: false }),
+  createFilePart: async ({ uri, name, mimeType }) =>
+    new File([await openAsBlob(fileURLToPath(uri))], name, { type: mimeType }),
+};

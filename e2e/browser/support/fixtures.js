@@ -1,0 +1,104 @@
+import path from 'node:path';
+
+import { requireSuccess } from '@guzhi/dev/apiClient.js';
+import { API_URL_KEY, TOKEN_KEY } from '@guzhi/dev/preview/storageKeys.js';
+import { getMemberEmail } from '@guzhi/dev/sampleContent/memberProfiles.js';
+import { test as baseTest, expect } from '@playwright/test';
+
+import { createSession, getApiUrl } from '../../support/backend.js';
+import { createTranslator } from './createTranslator.js';
+import {
+  findAccessibilityViolations,
+  findHorizontalOverflow,
+  isPageSettled,
+} from './pageChecks.js';
+
+const SCREENSHOT_DIRECTORY = path.join(import.meta.dirname, '../../screenshots');
+const NARROW_VIEWPORT = { width: 320, height: 640 };
+
+// Chromium logs every refused or offline API request, although the app handles them.
+const isHandledApiFailure = (message, apiRequestUrls) =>
+  apiRequestUrls.has(message.location().url) &&
+  /status of 4\d\d|ERR_INTERNET_DISCONNECTED|ERR_FAILED/.test(message.text());
+
+const isOfflineSocketFailure = (message) =>
+  /^WebSocket connection .*ERR_INTERNET_DISCONNECTED/.test(message.text());
+
+export const createSampleSession = (memberKey) =>
+  createSession({ email: getMemberEmail(memberKey) });
+
+export const test = baseTest.extend({
+  language: ['en', { option: true }],
+
+  t: async ({ language }, provide) => provide(await createTranslator(language)),
+
+  failOnConsoleError: [
+    async ({ page }, provide) => {
+      const errors = [];
+      const apiRequestUrls = new Set();
+      page.on('request', (request) => {
+        if (request.resourceType() === 'xhr') apiRequestUrls.add(request.url());
+      });
+      page.on('pageerror', (error) => errors.push(error.stack));
+      page.on('console', (message) => {
+        if (message.type() !== 'error') return;
+        if (isHandledApiFailure(message, apiRequestUrls) || isOfflineSocketFailure(message)) return;
+        errors.push(`${message.text()} (${message.location().url})`);
+      });
+      await provide();
+      expect(errors, 'console errors').toEqual([]);
+    },
+    { auto: true },
+  ],
+
+  /** `account` is a sample member's key, a user from backend.js, or null to start signed out. */
+  openApp: ({ page, language }, provide) =>
+    provide(async (account = 'member') => {
+      const user = typeof account === 'string' ? await createSampleSession(account) : account;
+      if (user) await requireSuccess(user.api.patch('/me', { language }));
+
+      // A page of the preview's origin that does not start the app.
+      await page.goto(`${process.env.E2E_PREVIEW_URL}/metadata.json`);
+      await page.evaluate(
+        (entries) => {
+          localStorage.clear();
+          Object.assign(localStorage, entries);
+        },
+        { [API_URL_KEY]: getApiUrl(), ...(user && { [TOKEN_KEY]: user.token }) },
+      );
+      await page.goto(process.env.E2E_PREVIEW_URL);
+      return user;
+    }),
+
+  captureScreen: async ({ page, language, viewport }, provide) => {
+    const pendingRequests = new Set();
+    page.on('request', (request) => {
+      if (request.resourceType() === 'xhr') pendingRequests.add(request);
+    });
+    page.on('requestfinished', (request) => pendingRequests.delete(request));
+    page.on('requestfailed', (request) => pendingRequests.delete(request));
+    page.on('domcontentloaded', () => pendingRequests.clear());
+
+    const setViewport = async (size) => {
+      await page.setViewportSize(size);
+      const isSettled = async () => (await isPageSettled(page)) && pendingRequests.size === 0;
+      await expect.poll(isSettled, { message: 'the page settles', intervals: [50] }).toBe(true);
+    };
+
+    const captureViewport = async (size, fileName, scale) => {
+      await setViewport(size);
+      const filePath = path.join(SCREENSHOT_DIRECTORY, language, fileName);
+      await page.screenshot({ path: filePath, animations: 'disabled', scale });
+      expect.soft(await findHorizontalOverflow(page), `overflow in ${fileName}`).toEqual([]);
+    };
+
+    await provide(async (name) => {
+      await captureViewport(viewport, `${name}.png`, 'device');
+      expect.soft(await findAccessibilityViolations(page), `accessibility of ${name}`).toEqual([]);
+      await captureViewport(NARROW_VIEWPORT, `narrow/${name}.png`, 'css');
+      await setViewport(viewport);
+    });
+  },
+});
+
+export { expect };
