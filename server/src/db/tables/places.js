@@ -18,6 +18,8 @@ export const places = pgTable(
     nameKey: text().notNull().default(''),
     category: text().notNull(),
     address: text().notNull(),
+    // The geocoder finds a place's address under this key.
+    addressKey: text(),
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),
     point: defineCube().generatedAlwaysAs(buildEarthPoint(sql`lat`, sql`lng`)),
@@ -34,13 +36,14 @@ export const places = pgTable(
     status: text().notNull().default('visible'),
     createdAt: defineCreatedAt(),
   },
-  ({ id, cityId, category, ratingScore, createdAt, point, status, nameZh, nameEn }) => [
+  ({ id, cityId, category, ratingScore, createdAt, point, addressKey, status, nameZh, nameEn }) => [
     index('places_rating_index').on(cityId, ratingScore, createdAt, id),
     index('places_newest_index').on(cityId, createdAt, id),
     index('places_distance_index').using('gist', cityId, point),
     index('places_category_rating_index').on(cityId, category, ratingScore, createdAt, id),
     index('places_category_newest_index').on(cityId, category, createdAt, id),
     index('places_category_distance_index').using('gist', cityId, category, point),
+    index('places_address_key_index').on(cityId, addressKey),
     defineValueCheck('places_status_check', status, ['visible', 'hidden']),
     defineValueCheck('places_category_check', category, PLACE_CATEGORIES),
     check('places_name_check', sql`coalesce(${nameZh}, ${nameEn}) is not null`),
