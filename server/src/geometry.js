@@ -1,19 +1,10 @@
+import { EARTH_RADIUS_M } from '@guzhi/contract/distance';
 import { and, between, sql } from 'drizzle-orm';
 
-const EARTH_RADIUS_M = 6_371_000;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
 const computeCosine = (degrees) => Math.cos(degrees * RADIANS_PER_DEGREE);
-const computeHaversine = (degrees) => Math.sin((degrees * RADIANS_PER_DEGREE) / 2) ** 2;
-
-/** The great-circle distance between two `{lat, lng}` positions. */
-export const computeDistanceM = (from, to) => {
-  const haversine =
-    computeHaversine(to.lat - from.lat) +
-    computeCosine(from.lat) * computeCosine(to.lat) * computeHaversine(to.lng - from.lng);
-  return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(1, haversine)));
-};
 
 /** `computeDistanceM` in SQL, from a table with `lat` and `lng` columns. */
 export const buildDistanceSql = (table, { lat, lng }) => sql`(

@@ -4,7 +4,8 @@ import { definePreparedQuery } from '../../db/preparedQuery.js';
 import { cities } from '../../db/tables/cities.js';
 import { createInputError } from '../../http/ApiError.js';
 
-const { sourceId, population, ...CITY_FIELDS } = getTableColumns(cities);
+const { sourceId, population, popularityRank, nameKeys, regionKeys, searchText, ...CITY_FIELDS } =
+  getTableColumns(cities);
 export { CITY_FIELDS };
 
 const selectCity = definePreparedQuery('select_city', (db) =>

@@ -3,14 +3,15 @@ import { readFile } from 'node:fs/promises';
 import { parse } from 'csv-parse/sync';
 import { Converter } from 'opencc-js/cn2t';
 
+import { upsertRows } from '../../db/bulkInsert.js';
 import { cities } from '../../db/tables/cities.js';
+import { buildCityKeys } from './cityKeys.js';
+import { rankCities } from './cityPopularity.js';
 
 const CITIES_FILE = new URL('../../../data/cities.csv', import.meta.url);
 
-export const loadCities = async (db) => {
-  const convertToTraditional = Converter({ from: 'cn', to: 'tw' });
-  const records = parse(await readFile(CITIES_FILE), { columns: true });
-  const rows = records.map((record) => ({
+const buildCityRow = (record, convertToTraditional) => {
+  const city = {
     sourceId: record.source_id,
     nameZh: record.name_zh,
     nameZhHant: convertToTraditional(record.name_zh),
@@ -21,6 +22,14 @@ export const loadCities = async (db) => {
     lng: Number(record.lng),
     timeZone: record.timezone,
     population: Number(record.population),
-  }));
-  await db.insert(cities).values(rows).onConflictDoNothing();
+  };
+  return { ...city, ...buildCityKeys(city, record.aliases.split('|')) };
+};
+
+/** Loads the bundled cities. A repeated load updates the rows and keeps their ids. */
+export const loadCities = async (db) => {
+  const convertToTraditional = Converter({ from: 'cn', to: 'tw' });
+  const records = parse(await readFile(CITIES_FILE), { columns: true });
+  const cityRows = records.map((record) => buildCityRow(record, convertToTraditional));
+  await upsertRows(db, cities, rankCities(cityRows), 'sourceId');
 };
