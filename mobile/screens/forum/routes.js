@@ -1,4 +1,9 @@
+import ComposePostScreen from './ComposePostScreen';
 import EditReplyScreen from './EditReplyScreen';
 import PostDetailScreen from './PostDetailScreen';
 
-export default { PostDetail: PostDetailScreen, EditReply: EditReplyScreen };
+export default {
+  PostDetail: PostDetailScreen,
+  ComposePost: ComposePostScreen,
+  EditReply: EditReplyScreen,
+};

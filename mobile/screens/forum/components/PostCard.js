@@ -7,6 +7,7 @@ import AuthorRow from '../../../components/AuthorRow';
 import Card from '../../../components/Card';
 import ContentNotices from '../../../components/ContentNotices';
 import Icon from '../../../components/Icon';
+import MediaPreview from '../../../components/media/MediaPreview';
 import Touchable from '../../../components/Touchable';
 import { sizes, spacing } from '../../../constants/theme';
 import { useOpenContent } from '../../../hooks/useOpenContent';
@@ -42,6 +43,16 @@ const PostCard = ({ post }) => {
             {post.bodyPreview}
           </AppText>
         </Touchable>
+        {post.mediaCount > 0 && (
+          <View style={styles.media}>
+            <MediaPreview
+              media={post.media}
+              minAspectRatio={16 / 10}
+              mediaCount={post.mediaCount}
+              onPressImage={openPost}
+            />
+          </View>
+        )}
         <View style={styles.footer}>
           <TagLinks tags={post.tags} style={styles.tags} />
           <Touchable
@@ -65,6 +76,7 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.md, paddingTop: spacing.gutter, paddingBottom: spacing.xs },
   section: { marginTop: spacing.sm },
   texts: { gap: spacing.xs },
+  media: { marginTop: spacing.gutter },
   footer: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   tags: { flex: 1 },
   replyCount: {

@@ -5,6 +5,7 @@ import AppText from '../../../components/AppText';
 import AuthorRow from '../../../components/AuthorRow';
 import ContentNotices from '../../../components/ContentNotices';
 import LinkedText from '../../../components/LinkedText';
+import MediaGallery from '../../../components/media/MediaGallery';
 import { colors, spacing } from '../../../constants/theme';
 import PinnedAnswer from './PinnedAnswer';
 import PostLocation from './PostLocation';
@@ -35,6 +36,7 @@ const PostContent = ({ post, hasFullBody }) => {
       ) : (
         <AppText>{post.body}</AppText>
       )}
+      <MediaGallery media={post.media} />
       <View>
         <TagLinks tags={post.tags} />
         {post.city && <PostLocation city={post.city} place={post.place} />}

@@ -15,7 +15,7 @@ import { endsWithSeparator, mergeTags, parseTags } from '../parseTags';
 const getFirstMessage = (error) => [error].flat().find(Boolean)?.message;
 
 /** Edits two form values: `tags`, shown as chips, and `tagText`, which is still being typed. */
-const TagField = ({ form, cityId }) => {
+const TagField = ({ form, cityId, readOnly }) => {
   const { t } = useTranslation();
   const { control, setValue } = form;
   const {
@@ -56,6 +56,7 @@ const TagField = ({ form, cityId }) => {
           {tags.map((tag) => (
             <Chip
               key={tag}
+              disabled={readOnly}
               label={`#${tag}`}
               isSelected
               onRemove={() => setTags(tags.filter((otherTag) => otherTag !== tag))}
@@ -70,6 +71,7 @@ const TagField = ({ form, cityId }) => {
         onChangeText={handleChangeText}
         onSubmitEditing={() => addTags(typedTags)}
         hasError={fieldState.invalid}
+        readOnly={readOnly}
         submitBehavior="submit"
         enterKeyHint="done"
         autoCapitalize="none"
@@ -84,6 +86,7 @@ const TagField = ({ form, cityId }) => {
           {suggestions.map((tag) => (
             <Chip
               key={tag}
+              disabled={readOnly}
               icon="add"
               label={tag}
               aria-label={t('forum.compose.addTag', { tag })}

@@ -4,8 +4,8 @@ import { createPost, deletePost, updatePost } from '../../../services/postsApi';
 import { showErrorToast } from '../../../utils/toast';
 import { cacheCreatedPost, cacheUpdatedPost, evictDeletedPost } from './postCache';
 
-/** Publishes the draft as a new post in `cityId`, or saves it over the post `id`. */
-export const useSavePost = ({ id, cityId, draft }) => {
+/** Waits for `uploads`, then publishes a new post in `cityId` or saves over the post `id`. */
+export const useSavePost = ({ id, cityId, draft, uploads }) => {
   const queryClient = useQueryClient();
 
   const publishPost = async (fields) => {
@@ -14,14 +14,21 @@ export const useSavePost = ({ id, cityId, draft }) => {
       update: (createdPost) => updatePost(createdPost.id, fields),
     });
     cacheCreatedPost(queryClient, post);
+    return post;
   };
 
   const editPost = async (fields) => {
-    cacheUpdatedPost(queryClient, await updatePost(id, fields));
+    const post = await updatePost(id, fields);
     await draft.clear();
+    cacheUpdatedPost(queryClient, post);
+    return post;
   };
 
-  return useMutation({ mutationFn: id ? editPost : publishPost });
+  const savePost = id ? editPost : publishPost;
+
+  return useMutation({
+    mutationFn: (fields) => uploads.submit((mediaIds) => savePost({ ...fields, mediaIds })),
+  });
 };
 
 /** Changes `isResolved` or `pinnedReplyId`. */
