@@ -20,6 +20,7 @@ export const getPinValues = (record, name) => ({
 export const useAddressPin = ({ form, name, city }) => {
   const { control, getValues, setValue } = form;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [isResolving, setIsResolving] = useState(false);
   const [addressText, lat, lng, pinnedAddress] = useWatch({
     control,
     name: [name, 'lat', 'lng', 'pinnedAddress'],
@@ -56,7 +57,9 @@ export const useAddressPin = ({ form, name, city }) => {
 
   /** Call before submitting. Resolves to false when it opened the picker instead. */
   const resolvePin = async () => {
+    setIsResolving(true);
     await searchAddress();
+    setIsResolving(false);
     if (!hasUnpinnedAddress()) return true;
     openPicker();
     return false;
@@ -76,6 +79,7 @@ export const useAddressPin = ({ form, name, city }) => {
     match: isSearchCurrent ? search.data : undefined,
     searchError: isSearchCurrent ? search.error : null,
     isSearching: search.isPending,
+    isResolving,
     isPickerOpen,
     openPicker,
     closePicker: () => setIsPickerOpen(false),

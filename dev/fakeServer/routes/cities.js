@@ -25,6 +25,7 @@ export default [
     response: homeSchema,
     handle: ({ params, records }) => ({
       posts: filterByCity(records.posts, params.id),
+      topPlaces: filterByCity(records.places, params.id),
     }),
   },
 ];

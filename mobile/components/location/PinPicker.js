@@ -1,3 +1,4 @@
+import { computeDistanceM } from '@guzhi/contract/distance';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
@@ -5,7 +6,7 @@ import { Modal, StyleSheet, View } from 'react-native';
 import { ZOOM_LEVELS } from '../../constants/map';
 import { spacing } from '../../constants/theme';
 import { usePositionRequest } from '../../hooks/usePositionRequest';
-import { formatCoordinates, getDistanceMeters } from '../../utils/distance';
+import { formatCoordinates } from '../../utils/distance';
 import AppText from '../AppText';
 import Button from '../Button';
 import Notice from '../Notice';
@@ -21,7 +22,7 @@ const PinPicker = ({ city, address, instruction, initialPin, onConfirm, onClose 
   const { position: devicePosition, failure, isLocating, requestPosition } = usePositionRequest();
   const focus = devicePosition ?? initialPin;
   const pin = movedPin ?? focus;
-  const isFarFromCity = Boolean(pin) && getDistanceMeters(city, pin) > FAR_FROM_CITY_METERS;
+  const isFarFromCity = Boolean(pin) && computeDistanceM(city, pin) > FAR_FROM_CITY_METERS;
 
   const movePinToDevice = () =>
     requestPosition(undefined, {

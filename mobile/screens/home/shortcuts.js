@@ -7,6 +7,12 @@ export const SHORTCUTS = [
     routeName: 'ComposePost',
     requiresWrite: true,
   },
-  { labelKey: 'home.shortcuts.browse', icon: 'chatbubbles', color: 'amber', routeName: 'Forum' },
+  {
+    labelKey: 'places.shortcut',
+    icon: 'storefront',
+    color: 'coral',
+    routeName: 'PlaceForm',
+    requiresWrite: true,
+  },
   { labelKey: 'home.shortcuts.changeCity', icon: 'earth', color: 'blue', routeName: 'CityPicker' },
 ];

@@ -1,1 +1,9 @@
-export default {};
+import PlaceDetailScreen from './PlaceDetailScreen';
+import PlaceFormScreen from './PlaceFormScreen';
+import WriteReviewScreen from './WriteReviewScreen';
+
+export default {
+  PlaceDetail: PlaceDetailScreen,
+  PlaceForm: PlaceFormScreen,
+  WriteReview: WriteReviewScreen,
+};

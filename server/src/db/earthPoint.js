@@ -1,7 +1,8 @@
+import { EARTH_RADIUS_M } from '@guzhi/contract/distance';
 import { sql } from 'drizzle-orm';
 import { customType } from 'drizzle-orm/pg-core';
 
-const EARTH_RADIUS_METERS = sql.raw('6371000');
+const RADIUS = sql.raw(String(EARTH_RADIUS_M));
 
 export const defineCube = customType({ dataType: () => 'cube' });
 
@@ -10,7 +11,7 @@ export const defineCube = customType({ dataType: () => 'cube' });
  * distance along the surface does, at every latitude and across the antimeridian.
  */
 export const buildEarthPoint = (lat, lng) => sql`cube(array[
-  ${EARTH_RADIUS_METERS} * cosd(${lat}) * cosd(${lng}),
-  ${EARTH_RADIUS_METERS} * cosd(${lat}) * sind(${lng}),
-  ${EARTH_RADIUS_METERS} * sind(${lat})
+  ${RADIUS} * cosd(${lat}) * cosd(${lng}),
+  ${RADIUS} * cosd(${lat}) * sind(${lng}),
+  ${RADIUS} * sind(${lat})
 ])`;

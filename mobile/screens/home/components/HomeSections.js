@@ -1,3 +1,4 @@
+import TopPlaces from '../../places/components/TopPlaces';
 import GreetingBanner from './GreetingBanner';
 import NewestPosts from './NewestPosts';
 import ShortcutRow from './ShortcutRow';
@@ -7,6 +8,7 @@ const HomeSections = ({ home }) => (
   <>
     <GreetingBanner />
     <ShortcutRow />
+    <TopPlaces places={home.topPlaces} />
     <NewestPosts posts={home.posts} />
   </>
 );

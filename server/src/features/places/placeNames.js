@@ -1,0 +1,17 @@
+import { pinyin } from 'pinyin-pro';
+
+import { foldText } from '../../text/foldText.js';
+
+const NON_ALPHANUMERIC = /[^\p{L}\p{N}]/gu;
+
+/** Folds a name and drops its spaces and punctuation. */
+export const compactName = (name) => foldText(name).replace(NON_ALPHANUMERIC, '');
+
+export const convertToPinyin = (text) =>
+  pinyin(text, { toneType: 'none', separator: '', nonZh: 'consecutive', v: true });
+
+/** The text in which the name search looks for `compactName(query)`. */
+export const buildNameKey = ({ nameZh, nameEn }) => {
+  const names = [nameZh, nameEn].filter(Boolean).map(compactName);
+  return [...new Set([...names, ...names.map(convertToPinyin)])].join(' ');
+};

@@ -1,0 +1,85 @@
+import { MAX_MARKER_COUNT } from '@guzhi/contract/places';
+
+import { mapPage } from '../../db/pagination.js';
+import { createNotFoundError } from '../../http/ApiError.js';
+import { requireCity } from '../cities/cityQueries.js';
+import { formatMedia } from '../media/mediaViews.js';
+import { haveSimilarNames } from './nameSimilarity.js';
+import { selectCardPage, selectCardsWithinRadius, selectMarkerPage } from './placeListQueries.js';
+import { compactName } from './placeNames.js';
+import { MAX_REVIEW_PHOTO_COUNT, selectPlaceDetail, selectVisiblePlace } from './placeQueries.js';
+
+const DUPLICATE_SEARCH = { radiusMeters: 50, limit: 500 };
+const MAX_DUPLICATE_COUNT = 3;
+
+const formatPlaceCard = (config, { cover, ratingScore, distance, ...place }) => ({
+  ...place,
+  photos: cover ? [formatMedia(config, cover)] : [],
+});
+
+const formatMarker = ({ ratingScore, distance, createdAt, ...marker }) => marker;
+
+const buildListValues = async (db, viewer, { q = '', serviceLanguage, ...query }) => {
+  const needsCityCentre = query.sort === 'distance' && [query.lat, query.lng].includes(undefined);
+  const { lat, lng } = needsCityCentre ? await requireCity(db, query.cityId) : query;
+  return {
+    ...query,
+    lat,
+    lng,
+    serviceLanguages: serviceLanguage ? [serviceLanguage] : null,
+    // A query of only punctuation stays as typed, so that it matches nothing instead of everything.
+    searchKey: compactName(q) || q,
+    viewerId: viewer.id,
+  };
+};
+
+export const listPlaces = async ({ db, config }, viewer, query) => {
+  const page = await selectCardPage(db, await buildListValues(db, viewer, query));
+  return mapPage(page, (row) => formatPlaceCard(config, row));
+};
+
+export const listMarkers = async ({ db }, viewer, query) => {
+  const values = await buildListValues(db, viewer, { ...query, limit: MAX_MARKER_COUNT });
+  const { items, nextCursor } = await selectMarkerPage(db, values);
+  return { items: items.map(formatMarker), isTruncated: nextCursor !== null };
+};
+
+export const listDuplicates = async ({ db, config }, viewer, place) => {
+  const { cityId, lat, lng } = place;
+  const rows = await selectCardsWithinRadius(db, {
+    ...DUPLICATE_SEARCH,
+    cityId,
+    lat,
+    lng,
+    viewerId: viewer.id,
+  });
+  return rows
+    .filter((row) => haveSimilarNames(place, row))
+    .slice(0, MAX_DUPLICATE_COUNT)
+    .map((row) => formatPlaceCard(config, row));
+};
+
+const canEditPlace = (viewer, { createdBy, ratingCount, ownReviewStatus }) => {
+  const otherReviewCount = ratingCount - Number(ownReviewStatus === 'visible');
+  return viewer.role === 'moderator' || (viewer.id === createdBy && otherReviewCount === 0);
+};
+
+export const getPlace = async ({ db, config }, viewer, placeId) => {
+  const [row] = await selectPlaceDetail(db, { placeId, viewerId: viewer.id });
+  if (!row) throw createNotFoundError('place', placeId);
+
+  const { photos, reviewPhotoLists, ownReviewStatus, ...place } = row;
+  const reviewPhotos = reviewPhotoLists.flat().slice(0, MAX_REVIEW_PHOTO_COUNT);
+  return {
+    ...place,
+    photos: photos.map((photo) => formatMedia(config, photo)),
+    reviewPhotos: reviewPhotos.map((photo) => formatMedia(config, photo)),
+    hasOwnReview: ['visible', 'hidden'].includes(ownReviewStatus),
+    canEdit: canEditPlace(viewer, row),
+  };
+};
+
+export const requirePlace = async (db, viewer, placeId) => {
+  const [place] = await selectVisiblePlace(db, { placeId, viewerId: viewer.id });
+  if (!place) throw createNotFoundError('place', placeId);
+};
