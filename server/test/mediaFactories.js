@@ -1,3 +1,5 @@
+import { readdir } from 'node:fs/promises';
+
 import { requireSuccess } from '@guzhi/dev/apiClient.js';
 import sharp from 'sharp';
 
@@ -22,3 +24,20 @@ export const fetchFile = async (server, url, options) => {
 };
 
 export const getFileStatus = async (server, url) => (await fetchFile(server, url)).status;
+
+export const listStoredKeys = async ({ config }) => {
+  const entries = await readdir(config.mediaDirectory, { recursive: true, withFileTypes: true });
+  return entries
+    .filter((entry) => entry.isFile())
+    .map((entry) => entry.name)
+    .sort();
+};
+
+/** Returns `red`, `green` or `blue` for the pixel at `{left, top}`. */
+export const getStrongestChannel = async (bytes, position) => {
+  const pixel = await sharp(bytes)
+    .extract({ ...position, width: 1, height: 1 })
+    .raw()
+    .toBuffer();
+  return ['red', 'green', 'blue'][pixel.indexOf(Math.max(...pixel))];
+};

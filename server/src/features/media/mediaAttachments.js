@@ -1,5 +1,6 @@
 import { MAX_IMAGE_COUNT } from '@guzhi/contract/limits';
 
+import { runTransaction } from '../../db/transaction.js';
 import { ApiError } from '../../http/ApiError.js';
 import { addMilliseconds, DAY_MS } from '../../time.js';
 import { enqueueFileDeletion } from './mediaFiles.js';
