@@ -1,6 +1,7 @@
 import { authRoutes } from './features/auth/authRoutes.js';
 import { eventRoutes } from './features/events/eventRoutes.js';
 import { cityRoutes } from './features/cities/cityRoutes.js';
+import { geocodingRoutes } from './features/geocoding/geocodingRoutes.js';
 import { healthRoutes } from './features/health/healthRoutes.js';
 import { homeRoutes } from './features/home/homeRoutes.js';
 import { mediaRoutes } from './features/media/mediaRoutes.js';
@@ -16,6 +17,7 @@ export const ROUTES = [
   ...authRoutes,
   ...userRoutes,
   ...cityRoutes,
+  ...geocodingRoutes,
   ...homeRoutes,
   ...mediaRoutes,
   ...postRoutes,

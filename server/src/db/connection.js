@@ -18,3 +18,19 @@ export const createPool = ({ databaseUrl, poolSize, logger }) => {
 
 /** `client` is a pool or a single connection. */
 export const createDatabase = (client) => drizzle({ client, casing: 'snake_case' });
+
+/** Calls `callback(db)` on a single connection, for the command-line entry points. */
+export const withConnection = async (databaseUrl, callback) => {
+  const client = new pg.Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  await client.connect().catch((cause) => {
+    throw new Error('cannot connect to the database at DATABASE_URL', { cause });
+  });
+  try {
+    return await callback(createDatabase(client));
+  } finally {
+    await client.end();
+  }
+};
