@@ -1,52 +1,78 @@
-import { NativeModules } from 'react-native';
+import axios from 'axios';
+import { DeviceEventEmitter, NativeModules } from 'react-native';
 
 import { createNetwork } from './network';
 
-// jest-expo mocks only the native module, so NetInfo's own reachability check runs.
-const getCurrentState = jest.spyOn(NativeModules.RNCNetInfo, 'getCurrentState');
+// jest-expo mocks only the native module, so NetInfo's JavaScript runs.
+jest.spyOn(NativeModules.RNCNetInfo, 'getCurrentState').mockResolvedValue({ isConnected: true });
 
+const sendProbe = jest.spyOn(axios, 'head');
 const listener = jest.fn();
 let unsubscribe;
 
-const subscribeToNetwork = async ({ nativeState, healthStatus }) => {
-  getCurrentState.mockResolvedValue({ type: 'cellular', ...nativeState });
-  global.fetch = jest.fn(async () => ({ status: healthStatus }));
-  unsubscribe = createNetwork({ apiUrl: 'https://guzhi.example' }).subscribe(listener);
-  await jest.advanceTimersByTimeAsync(0);
+const emitNativeState = (state) => {
+  DeviceEventEmitter.emit('netInfo.networkStatusDidChange', state);
+  return jest.advanceTimersByTimeAsync(0);
 };
 
-beforeEach(() => jest.useFakeTimers());
-
-afterEach(() => {
-  unsubscribe();
-  listener.mockClear();
-  jest.clearAllTimers();
+beforeEach(async () => {
+  jest.useFakeTimers();
+  jest.clearAllMocks();
+  sendProbe.mockResolvedValue({ status: 200 });
+  unsubscribe = createNetwork({ apiUrl: 'https://guzhi.example' }).subscribe(listener);
+  await jest.advanceTimersByTimeAsync(0);
 });
 
-test("probes the API's /health", async () => {
-  await subscribeToNetwork({ nativeState: { isConnected: true }, healthStatus: 200 });
+afterEach(() => unsubscribe());
 
-  expect(fetch).toHaveBeenCalledWith('https://guzhi.example/health', expect.anything());
+test("reports online when the API's /health answers", () => {
+  expect(sendProbe).toHaveBeenCalledWith('https://guzhi.example/health', expect.anything());
+  expect(listener).toHaveBeenLastCalledWith(true);
 });
 
-test("never reports offline when only the system's own probe fails", async () => {
-  await subscribeToNetwork({
-    nativeState: { isConnected: true, isInternetReachable: false },
-    healthStatus: 200,
-  });
+test("never reports offline when only Android's own probe fails", async () => {
+  await emitNativeState({ isConnected: true, isInternetReachable: false });
 
-  expect(listener).toHaveBeenCalledWith(true);
   expect(listener).not.toHaveBeenCalledWith(false);
 });
 
-test('reports offline when /health returns 503', async () => {
-  await subscribeToNetwork({ nativeState: { isConnected: true }, healthStatus: 503 });
+test('reports offline when the connection ends', async () => {
+  await emitNativeState({ isConnected: false });
 
   expect(listener).toHaveBeenLastCalledWith(false);
 });
 
-test('reports offline without a connection', async () => {
-  await subscribeToNetwork({ nativeState: { isConnected: false } });
+test('ignores a probe that answers after the connection ended', async () => {
+  await Promise.all([
+    emitNativeState({ isConnected: true }),
+    emitNativeState({ isConnected: false }),
+  ]);
 
   expect(listener).toHaveBeenLastCalledWith(false);
+});
+
+describe('after a failed probe', () => {
+  beforeEach(async () => {
+    sendProbe.mockRejectedValueOnce(new Error('Network Error'));
+    await jest.advanceTimersByTimeAsync(60_000);
+  });
+
+  test('reports offline', () => {
+    expect(listener).toHaveBeenLastCalledWith(false);
+  });
+
+  test('reports online when the retry 5 s later succeeds', async () => {
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(listener).toHaveBeenLastCalledWith(true);
+  });
+});
+
+test('stops probing after unsubscribe', async () => {
+  sendProbe.mockClear();
+
+  unsubscribe();
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(sendProbe).not.toHaveBeenCalled();
 });
