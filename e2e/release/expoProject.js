@@ -14,6 +14,16 @@ const CONFIGURATION_PATHS = [
   'assets',
 ];
 
+const BASE_ENV = {
+  PATH: process.env.PATH,
+  HOME: process.env.HOME,
+  TMPDIR: tmpdir(),
+  CI: '1',
+  EXPO_OFFLINE: '1',
+  EXPO_NO_DOTENV: '1',
+  EXPO_NO_TELEMETRY: '1',
+};
+
 export const MOBILE_DIRECTORY = path.join(ROOT_DIRECTORY, 'mobile');
 
 export const RELEASE_ENV = {
@@ -30,24 +40,9 @@ export const createTemporaryDirectory = () => mkdtemp(path.join(tmpdir(), 'guzhi
 
 /** Runs an installed command without the developer's own settings, and returns its stdout. */
 export const runCommand = async ([name, ...args], { cwd, env }) => {
-  const { PATH, HOME, TMPDIR } = process.env;
-  const { stdout } = await promisify(execFile)(
-    path.join(NODE_MODULES_DIRECTORY, '.bin', name),
-    args,
-    {
-      cwd,
-      env: {
-        PATH,
-        HOME,
-        TMPDIR,
-        CI: '1',
-        EXPO_OFFLINE: '1',
-        EXPO_NO_DOTENV: '1',
-        EXPO_NO_TELEMETRY: '1',
-        ...env,
-      },
-    },
-  );
+  const executablePath = path.join(NODE_MODULES_DIRECTORY, '.bin', name);
+  const options = { cwd, env: { ...BASE_ENV, ...env } };
+  const { stdout } = await promisify(execFile)(executablePath, args, options);
   return stdout;
 };
 

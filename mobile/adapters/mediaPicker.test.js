@@ -88,6 +88,12 @@ describe('pickImages', () => {
     expect(image).toMatchObject({ uri: PICKED_URI, mimeType: 'image/png' });
   });
 
+  test('leaves a 5 MB GIF unconverted', async () => {
+    const image = await pickImage({ mimeType: 'image/gif', byteCount: 5_000_000 });
+
+    expect(image.uri).toBe(PICKED_URI);
+  });
+
   test('reduces a large photo to a short side of 1600 pixels', async () => {
     const image = await pickImage({ mimeType: 'image/jpeg', width: 6000, height: 4000 });
 

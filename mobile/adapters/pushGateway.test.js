@@ -29,7 +29,7 @@ let gateway;
 const emitNotification = () => socket.emit('notification:created', NOTIFICATION);
 
 beforeEach(() => {
-  jest.resetAllMocks();
+  jest.clearAllMocks();
   formatNotification.mockReturnValue(TEXT);
   Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
   Notifications.requestPermissionsAsync.mockResolvedValue({ granted: true });
@@ -135,7 +135,7 @@ test('reports a tap on a system notification', () => {
 });
 
 test('consumes the tap that launched the app', () => {
-  Notifications.getLastNotificationResponse.mockReturnValue(TAP_RESPONSE);
+  Notifications.getLastNotificationResponse.mockReturnValueOnce(TAP_RESPONSE);
 
   gateway.onOpen(handler);
 

@@ -6,8 +6,7 @@ const TOKEN_KEY = 'sessionToken';
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const tokenStore = {
-  // Android rejects when its Keystore cannot decrypt the value. The user then signs in again.
-  getToken: () => SecureStore.getItemAsync(TOKEN_KEY, OPTIONS).catch(() => null),
+  getToken: () => SecureStore.getItemAsync(TOKEN_KEY, OPTIONS),
   setToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token, OPTIONS),
   clearToken: () => SecureStore.deleteItemAsync(TOKEN_KEY, OPTIONS),
 };

@@ -1,8 +1,11 @@
+import { createTransport } from '@guzhi/mobile/adapters/transport';
+
 import { API_URL_KEY } from '../storageKeys.js';
 
+const apiUrl = localStorage.getItem(API_URL_KEY) ?? process.env.EXPO_PUBLIC_API_URL;
+
 export const transport = {
-  apiUrl: localStorage.getItem(API_URL_KEY) ?? process.env.EXPO_PUBLIC_API_URL,
-  axiosAdapter: 'xhr',
+  ...createTransport({ apiUrl }),
 
   async createFilePart({ uri, name, mimeType }) {
     const response = await fetch(uri);

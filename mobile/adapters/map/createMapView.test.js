@@ -14,6 +14,7 @@ jest.mock('@rnmapbox/maps', () => ({
   setAccessToken: async (token) => token,
   setTelemetryEnabled: jest.fn(),
 }));
+jest.mock('./MapPin', () => 'MapPin');
 
 const SOUTH = { lat: 43.65, lng: -79.38 };
 const NORTH = { lat: 43.77, lng: -79.41 };
