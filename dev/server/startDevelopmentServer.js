@@ -2,21 +2,18 @@ import path from 'node:path';
 
 import { getDatabaseUrl } from '../database.js';
 import { hasFfmpeg } from '../prerequisites.js';
-import { loadSampleContent } from '../sampleContent/index.js';
-import { loadOnce } from '../sampleContent/loadOnce.js';
 import { findSignInCode } from '../smtpCatcher.js';
 import { prepareDevelopmentDatabase } from './developmentDatabase.js';
 import { findFreePort, findLanAddress } from './network.js';
+import { seedDatabase } from './seedDatabase.js';
 import { startLocalServer } from './startLocalServer.js';
 
 const PREFERRED_API_PORT = 3000;
 const DATA_DIRECTORY = path.join(import.meta.dirname, '../../.data');
 
-const printMail = (mail) => {
+const printSignInCode = (mail) => {
   const code = findSignInCode([mail], mail.to);
-  console.log(
-    code ? `Sign-in code for ${mail.to}: ${code}` : `Mail to ${mail.to}: ${mail.subject}`,
-  );
+  if (code) console.log(`Sign-in code for ${mail.to}: ${code}`);
 };
 
 /** Starts the API on the development database, with the sample content. */
@@ -26,21 +23,18 @@ export const startDevelopmentServer = async () => {
   console.log('Preparing the database…');
   const databaseName = await prepareDevelopmentDatabase();
   const port = process.env.PORT ?? (await findFreePort(PREFERRED_API_PORT));
-  const server = await startLocalServer({
-    env: {
-      DATABASE_URL: getDatabaseUrl(),
-      MEDIA_DIRECTORY: path.join(DATA_DIRECTORY, databaseName),
-      PORT: port,
-      PUBLIC_URL: `http://${findLanAddress()}:${port}`,
-      ...process.env,
-    },
-    adapters: hasFfmpeg() ? {} : { videoProcessor: null },
-    onMail: printMail,
-  });
+  const env = {
+    DATABASE_URL: getDatabaseUrl(),
+    MEDIA_DIRECTORY: path.join(DATA_DIRECTORY, databaseName),
+    PORT: port,
+    PUBLIC_URL: `http://${findLanAddress()}:${port}`,
+    ...process.env,
+  };
+  await seedDatabase(env);
 
-  await loadOnce(server.db, () => {
-    console.log('Loading the sample content…');
-    return loadSampleContent(server);
+  return startLocalServer({
+    env,
+    adapters: hasFfmpeg() ? {} : { videoProcessor: null },
+    onMail: printSignInCode,
   });
-  return server;
 };

@@ -4,7 +4,6 @@ import { startServer } from '@guzhi/server/src/startServer.js';
 import { cors } from 'hono/cors';
 
 import { startSmtpCatcher } from '../smtpCatcher.js';
-import { createAdjustableClock } from './createAdjustableClock.js';
 import { LOOPBACK_ADDRESS } from './network.js';
 
 const DEFAULT_ENV = {
@@ -20,7 +19,7 @@ export const startLocalServer = async ({ env, adapters, onMail }) => {
   const config = readConfig({ ...DEFAULT_ENV, ...env, SMTP_URL: smtpCatcher.url });
   const { port, context, stop } = await startServer({
     config,
-    adapters: { ...createAdapters(config), clock: createAdjustableClock(), ...adapters },
+    adapters: { ...createAdapters(config), ...adapters },
     middleware: [cors({ exposeHeaders: ['Retry-After'] })],
   });
   return {

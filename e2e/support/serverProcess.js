@@ -5,9 +5,9 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { createTemporaryDatabase } from '@guzhi/dev/database.js';
-import { loadSampleContent } from '@guzhi/dev/sampleContent/index.js';
 import { createDevToolsApp } from '@guzhi/dev/server/createDevToolsApp.js';
 import { findFreePort, LOOPBACK_ADDRESS, serveOnLoopback } from '@guzhi/dev/server/network.js';
+import { seedDatabase } from '@guzhi/dev/server/seedDatabase.js';
 import { startLocalServer } from '@guzhi/dev/server/startLocalServer.js';
 import { waitForStopRequest } from '@guzhi/dev/server/waitForStopRequest.js';
 import { migrateDatabase } from '@guzhi/server/src/db/migrateDatabase.js';
@@ -16,7 +16,6 @@ import { createTestCity } from '@guzhi/server/test/factories.js';
 const stopRequest = waitForStopRequest();
 
 const serveUntilStopRequest = async (server) => {
-  if (process.argv.includes('--sample-content')) await loadSampleContent(server);
   const devToolsApp = createDevToolsApp(server).post('/cities', async (c) => {
     const { nameEn } = await c.req.json();
     return c.json(await createTestCity(server, nameEn));
@@ -32,14 +31,14 @@ const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'guzhi-media-'));
 try {
   await migrateDatabase(database.url);
   const port = await findFreePort();
-  const server = await startLocalServer({
-    env: {
-      DATABASE_URL: database.url,
-      MEDIA_DIRECTORY: mediaDirectory,
-      PORT: port,
-      PUBLIC_URL: `http://${LOOPBACK_ADDRESS}:${port}`,
-    },
-  });
+  const env = {
+    DATABASE_URL: database.url,
+    MEDIA_DIRECTORY: mediaDirectory,
+    PORT: port,
+    PUBLIC_URL: `http://${LOOPBACK_ADDRESS}:${port}`,
+  };
+  if (process.argv.includes('--sample-content')) await seedDatabase(env);
+  const server = await startLocalServer({ env });
   await serveUntilStopRequest(server).finally(server.stop);
 } finally {
   await database.drop();

@@ -6,23 +6,17 @@ import { getMemberEmail } from '@guzhi/dev/sampleContent/memberProfiles.js';
 import { test as baseTest, expect } from '@playwright/test';
 
 import { createSession, getApiUrl } from '../../support/backend.js';
+import { collectConsoleErrors } from './collectConsoleErrors.js';
 import { createTranslator } from './createTranslator.js';
 import {
   findAccessibilityViolations,
+  findBrokenImages,
   findHorizontalOverflow,
   isPageSettled,
 } from './pageChecks.js';
 
 const SCREENSHOT_DIRECTORY = path.join(import.meta.dirname, '../../screenshots');
 const NARROW_VIEWPORT = { width: 320, height: 640 };
-
-// Chromium logs every refused or offline API request, although the app handles them.
-const isHandledApiFailure = (message, apiRequestUrls) =>
-  apiRequestUrls.has(message.location().url) &&
-  /status of 4\d\d|ERR_INTERNET_DISCONNECTED|ERR_FAILED/.test(message.text());
-
-const isOfflineSocketFailure = (message) =>
-  /^WebSocket connection .*ERR_INTERNET_DISCONNECTED/.test(message.text());
 
 export const createSampleSession = (memberKey) =>
   createSession({ email: getMemberEmail(memberKey) });
@@ -34,17 +28,7 @@ export const test = baseTest.extend({
 
   failOnConsoleError: [
     async ({ page }, provide) => {
-      const errors = [];
-      const apiRequestUrls = new Set();
-      page.on('request', (request) => {
-        if (request.resourceType() === 'xhr') apiRequestUrls.add(request.url());
-      });
-      page.on('pageerror', (error) => errors.push(error.stack));
-      page.on('console', (message) => {
-        if (message.type() !== 'error') return;
-        if (isHandledApiFailure(message, apiRequestUrls) || isOfflineSocketFailure(message)) return;
-        errors.push(`${message.text()} (${message.location().url})`);
-      });
+      const errors = collectConsoleErrors(page);
       await provide();
       expect(errors, 'console errors').toEqual([]);
     },
@@ -94,6 +78,7 @@ export const test = baseTest.extend({
 
     await provide(async (name) => {
       await captureViewport(viewport, `${name}.png`, 'device');
+      expect.soft(await findBrokenImages(page), `broken images in ${name}`).toEqual([]);
       expect.soft(await findAccessibilityViolations(page), `accessibility of ${name}`).toEqual([]);
       await captureViewport(NARROW_VIEWPORT, `narrow/${name}.png`, 'css');
       await setViewport(viewport);

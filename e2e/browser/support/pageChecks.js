@@ -21,6 +21,14 @@ export const isPageSettled = (page) =>
     return isUnchanged && [...document.images].every((image) => image.complete);
   });
 
+/** Chromium blocks a cross-origin error response to an image request without logging it. */
+export const findBrokenImages = (page) =>
+  page.evaluate(() =>
+    [...document.images]
+      .filter((image) => navigator.onLine && image.src.startsWith('http') && !image.naturalWidth)
+      .map((image) => image.src),
+  );
+
 /** Describes each text and control that crosses the left or right edge of the viewport. */
 export const findHorizontalOverflow = (page) =>
   page.evaluate(() => {
