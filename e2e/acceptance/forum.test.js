@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { requireSuccess } from '@guzhi/dev/apiClient.js';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createUser } from '../support/backend.js';
 import { fillField, launchApp, openTab, pressButton } from './support/app.js';
@@ -70,6 +70,17 @@ test("a question in Chinese receives another member's answer", async () => {
   await openTab('Forum');
   await pressButton('1 reply');
   expect(await screen.findByText(answer)).toBeOnTheScreen();
+});
+
+test('a double tap on Publish creates one post', async () => {
+  const author = await createUser();
+  await startPost(author, 'Room wanted');
+
+  fireEvent.press(screen.getByLabelText('Publish'));
+  fireEvent.press(screen.getByLabelText('Publish'));
+
+  await screen.findByText('Posted');
+  expect(await getFeed(author)).toHaveLength(1);
 });
 
 test('check 5: a post with a 2-minute video and 2 tags plays inline in the feed', async () => {

@@ -1,4 +1,5 @@
 import { findLinks, parseShareUrl } from '@guzhi/contract/links';
+import { truncateText } from '@guzhi/contract/text';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
@@ -9,6 +10,8 @@ import { useOpenContent } from '../hooks/useOpenContent';
 import { openExternalUrl } from '../utils/externalLinks';
 import AppText from './AppText';
 import LinkPreviewCard from './LinkPreviewCard';
+
+const MAX_LABEL_LENGTH = 24;
 
 /** Splits `text` into plain strings and the link objects between them. */
 const splitAtLinks = (text) => {
@@ -28,6 +31,9 @@ const LinkedText = ({ text, linkPreviews = [], ...textProps }) => {
   const openContent = useOpenContent();
   const segments = useMemo(() => splitAtLinks(text), [text]);
 
+  const getTargetLabel = ({ type, title }) =>
+    title ? truncateText(title, MAX_LABEL_LENGTH) : t(`common.contentLinks.${type}`);
+
   const renderLink = ({ url, startIndex }) => {
     const target =
       linkPreviews.find((preview) => preview.url === url) ?? parseShareUrl(transport.apiUrl, url);
@@ -39,7 +45,7 @@ const LinkedText = ({ text, linkPreviews = [], ...textProps }) => {
         onPress={() => (target ? openContent(target) : openExternalUrl(url))}
         style={styles.link}
       >
-        {target ? t(`common.contentLinks.${target.type}`) : url}
+        {target ? getTargetLabel(target) : url}
       </Text>
     );
   };

@@ -38,7 +38,7 @@ describe('translations', () => {
   });
 
   it('translates every API error code', () => {
-    const expectedCodes = [...Object.keys(ERROR_STATUSES), 'network_error', 'timeout'];
+    const expectedCodes = [...Object.keys(ERROR_STATUSES), 'network_error', 'timeout', 'cancelled'];
 
     expect(Object.keys(en.errors.codes).sort()).toEqual(expectedCodes.sort());
   });

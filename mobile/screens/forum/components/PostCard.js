@@ -1,3 +1,4 @@
+import { APP_SCHEME } from '@guzhi/contract/links';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -13,6 +14,9 @@ import { sizes, spacing } from '../../../constants/theme';
 import { useOpenContent } from '../../../hooks/useOpenContent';
 import ResolvedBadge from './ResolvedBadge';
 import TagLinks from './TagLinks';
+
+// A preview can end in the middle of a URL, so this accepts any run of printable ASCII.
+const URL_PATTERN = new RegExp(`(https?|${APP_SCHEME})://[!-~]*`, 'gi');
 
 const PostCard = ({ post }) => {
   const { t } = useTranslation();
@@ -40,7 +44,7 @@ const PostCard = ({ post }) => {
             color={post.title ? 'textSecondary' : 'text'}
             numberOfLines={post.title ? 2 : 4}
           >
-            {post.bodyPreview}
+            {post.bodyPreview.replace(URL_PATTERN, t('forum.linkInPreview'))}
           </AppText>
         </Touchable>
         {post.mediaCount > 0 && (

@@ -37,8 +37,8 @@ const PostContent = ({ post, hasFullBody }) => {
         <AppText>{post.body}</AppText>
       )}
       <MediaGallery media={post.media} />
-      <View>
-        <TagLinks tags={post.tags} />
+      <View style={styles.metadata}>
+        {post.tags.length > 0 && <TagLinks tags={post.tags} />}
         {post.city && <PostLocation city={post.city} place={post.place} />}
       </View>
       {post.pinnedReply && <PinnedAnswer reply={post.pinnedReply} />}
@@ -55,6 +55,12 @@ const PostContent = ({ post, hasFullBody }) => {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.gutter },
+  metadata: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   repliesHeading: {
     marginTop: spacing.sm,
     paddingTop: spacing.md,

@@ -1,34 +1,29 @@
 import { MAX_LENGTH } from '@guzhi/contract/limits';
-import { useState } from 'react';
+import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import DraftNotice from '../../../components/DraftNotice';
-import Field from '../../../components/Field';
 import FormScreen from '../../../components/FormScreen';
 import FormTextField from '../../../components/FormTextField';
 import MediaField from '../../../components/media/MediaField';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
+import { useLocalizedName } from '../../../hooks/useLocalizedName';
+import PlacePickerField from '../../places/components/PlacePickerField';
 import { usePostForm } from '../hooks/usePostForm';
-import PostLocation from './PostLocation';
 import TagField from './TagField';
 
 const PostForm = ({ title, post, initialTitle, draft, onSaved }) => {
   const { t } = useTranslation();
+  const getLocalizedName = useLocalizedName();
   const user = useCurrentUser();
   const city = post?.city ?? user.city;
-  const [isDraftRestored, setIsDraftRestored] = useState(draft.initialValues !== null);
-  const { form, uploads, submit, discardChanges, isSaving, error } = usePostForm({
+  const { form, uploads, submit, isDraftRestored, discardDraft, isSaving, error } = usePostForm({
     post,
     initialTitle,
     cityId: city.id,
     draft,
     onSaved,
   });
-
-  const discardDraft = () => {
-    discardChanges();
-    setIsDraftRestored(false);
-  };
 
   return (
     <FormScreen
@@ -38,7 +33,7 @@ const PostForm = ({ title, post, initialTitle, draft, onSaved }) => {
       isSubmitting={isSaving}
       error={error}
     >
-      {isDraftRestored && !isSaving && <DraftNotice onDiscard={discardDraft} />}
+      {isDraftRestored && <DraftNotice onDiscard={discardDraft} />}
       <FormTextField
         control={form.control}
         name="title"
@@ -63,9 +58,19 @@ const PostForm = ({ title, post, initialTitle, draft, onSaved }) => {
       />
       <MediaField uploads={uploads} label={t('forum.compose.mediaLabel')} allowsVideo isOptional />
       <TagField form={form} cityId={city.id} readOnly={isSaving} />
-      <Field label={t('forum.compose.locationLabel')}>
-        <PostLocation city={city} place={post?.place} />
-      </Field>
+      <Controller
+        control={form.control}
+        name="place"
+        render={({ field }) => (
+          <PlacePickerField
+            cityId={city.id}
+            place={field.value}
+            onChange={field.onChange}
+            label={t('forum.compose.locationLabel')}
+            placeholder={t('forum.compose.locationPlaceholder', { city: getLocalizedName(city) })}
+          />
+        )}
+      />
     </FormScreen>
   );
 };

@@ -25,7 +25,7 @@ const PostLocation = ({ city, place }) => {
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
+  row: { maxWidth: '100%', flexDirection: 'row' },
 });
 
 export default PostLocation;

@@ -1,7 +1,7 @@
 import { useImperativeHandle, useRef } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
 import ErrorNotice from '../../../components/ErrorNotice';
@@ -25,6 +25,8 @@ const ReplyComposer = ({ ref, postId, draft, onCreated }) => {
   } = useController({ control, name: 'body' });
   const parentAuthorName = useWatch({ control, name: 'parentAuthorName' });
   const isEmpty = body.trim() === '';
+  // A multiline input can keep its grown height after it is cleared from code.
+  const emptyInputStyle = { height: sizes.touchTarget * useWindowDimensions().fontScale };
 
   useImperativeHandle(ref, () => ({
     replyTo: (reply) => {
@@ -69,7 +71,7 @@ const ReplyComposer = ({ ref, postId, draft, onCreated }) => {
             onChangeText={onChange}
             multiline
             readOnly={formState.isSubmitting}
-            style={styles.input}
+            style={[styles.input, body === '' && emptyInputStyle]}
           />
           <IconButton
             icon="arrow-up"

@@ -66,6 +66,9 @@ const ReplyRow = ({ reply, isByPostAuthor, canPin, isPinned, onReply }) => {
 const styles = StyleSheet.create({
   placeholder: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   nested: {
+    // The line spans the list's gap, so that it is unbroken along a thread.
+    marginVertical: -spacing.sm,
+    paddingVertical: spacing.sm,
     marginLeft: AVATAR_SIZE / 2 - 1,
     paddingLeft: spacing.gutter,
     borderLeftWidth: 2,

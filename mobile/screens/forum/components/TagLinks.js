@@ -20,12 +20,13 @@ const TagLinks = ({ tags, style }) => {
 };
 
 const styles = StyleSheet.create({
-  tags: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  tags: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap' },
   tag: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
     maxWidth: '100%',
     justifyContent: 'center',
+    paddingRight: spacing.gutter,
   },
 });
 

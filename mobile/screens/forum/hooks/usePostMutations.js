@@ -4,8 +4,8 @@ import { createPost, deletePost, updatePost } from '../../../services/postsApi';
 import { showErrorToast } from '../../../utils/toast';
 import { cacheCreatedPost, cacheUpdatedPost, evictDeletedPost } from './postCache';
 
-/** Waits for `uploads`, then publishes a new post in `cityId` or saves over the post `id`. */
-export const useSavePost = ({ id, cityId, draft, uploads }) => {
+/** Returns `savePost(fields)`, which publishes in `cityId` or saves over the post `id`. */
+export const useSavePost = ({ id, cityId, draft }) => {
   const queryClient = useQueryClient();
 
   const publishPost = async (fields) => {
@@ -19,16 +19,11 @@ export const useSavePost = ({ id, cityId, draft, uploads }) => {
 
   const editPost = async (fields) => {
     const post = await updatePost(id, fields);
-    await draft.clear();
     cacheUpdatedPost(queryClient, post);
     return post;
   };
 
-  const savePost = id ? editPost : publishPost;
-
-  return useMutation({
-    mutationFn: (fields) => uploads.submit((mediaIds) => savePost({ ...fields, mediaIds })),
-  });
+  return id ? editPost : publishPost;
 };
 
 /** Changes `isResolved` or `pinnedReplyId`. */
