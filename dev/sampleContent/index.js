@@ -4,7 +4,6 @@ import { createMembers } from './createMembers.js';
 import loadEvents from './events.js';
 import loadForum from './forum.js';
 import loadMagazine from './magazine.js';
-import loadMedia from './media.js';
 import loadNotifications from './notifications.js';
 import loadPeople from './people.js';
 import loadPlaces from './places.js';
@@ -19,7 +18,6 @@ const FEATURE_LOADERS = {
   events: loadEvents,
   magazine: loadMagazine,
   forum: loadForum,
-  media: loadMedia,
   saved: loadSaved,
   search: loadSearch,
   notifications: loadNotifications,
