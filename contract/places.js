@@ -48,12 +48,7 @@ const placeInputSchema = z.object({
 
 export const createPlaceSchema = placeInputSchema
   .extend({ cityId: idSchema, skipDuplicateCheck: z.boolean().optional() })
-  // `when` reports a missing name together with the other fields' errors, not after them.
-  .refine(hasPlaceName, {
-    path: ['nameZh'],
-    params: { code: 'required' },
-    when: ({ value }) => Boolean(value),
-  });
+  .refine(hasPlaceName, { path: ['nameZh'], params: { code: 'required' } });
 
 export const updatePlaceSchema = placeInputSchema.partial();
 

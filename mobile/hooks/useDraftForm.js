@@ -35,20 +35,23 @@ export const useDraftForm = ({
   });
 
   const fields = useWatch({ control: form.control });
-  const hasChanges =
-    uploads.isDirty || JSON.stringify(fields) !== JSON.stringify(initialBaseValues);
+  // After a failed save, the draft holds the Idempotency-Key that the retry needs.
+  const shouldKeepDraft =
+    mutation.isError ||
+    uploads.isDirty ||
+    JSON.stringify(fields) !== JSON.stringify(initialBaseValues);
   const isSaving = mutation.isPending || mutation.isSuccess;
 
   useEffect(() => {
     if (isSaving) return;
-    if (hasChanges) draft.save({ fields, media: uploads.draftItems });
+    if (shouldKeepDraft) draft.save({ fields, media: uploads.draftItems });
     else draft.clear();
-  }, [draft, fields, uploads.draftItems, hasChanges, isSaving]);
+  }, [draft, fields, uploads.draftItems, shouldKeepDraft, isSaving]);
 
   useEffect(() => {
-    if (!hasChanges || isSaving) return undefined;
+    if (!shouldKeepDraft || isSaving) return undefined;
     return navigation.addListener('beforeRemove', () => showToast(t('common.draft.saved')));
-  }, [navigation, hasChanges, isSaving, t]);
+  }, [navigation, shouldKeepDraft, isSaving, t]);
 
   const discardDraft = () => {
     form.reset(initialBaseValues);

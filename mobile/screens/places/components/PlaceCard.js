@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
-import Icon from '../../../components/Icon';
-import { colors, radii, spacing } from '../../../constants/theme';
+import { spacing } from '../../../constants/theme';
 import { useLocalizedName } from '../../../hooks/useLocalizedName';
 import { useOpenContent } from '../../../hooks/useOpenContent';
 import PlaceCover from './PlaceCover';
@@ -15,10 +14,9 @@ const PlaceCard = ({ place, distanceText }) => {
   const { t } = useTranslation();
   const getLocalizedName = useLocalizedName();
   const openContent = useOpenContent();
-  const attributes = [
-    place.status === 'hidden' ? t('places.underReview') : t(`places.categories.${place.category}`),
-    ...place.serviceLanguages.map((language) => t(`places.serviceLanguages.${language}`)),
-  ];
+  const languages = place.serviceLanguages.map((language) =>
+    t(`places.serviceLanguages.${language}`),
+  );
 
   return (
     <Card onPress={() => openContent({ type: 'place', id: place.id })} style={styles.card}>
@@ -28,16 +26,24 @@ const PlaceCard = ({ place, distanceText }) => {
           {getLocalizedName(place)}
         </AppText>
         <RatingLabel place={place} />
-        <AppText variant="caption" color="textSecondary">
-          {attributes.join(' · ')}
-        </AppText>
-      </View>
-      {distanceText && (
-        <View style={styles.distance}>
-          <Icon name="location" size={12} />
-          <AppText variant="caption">{distanceText}</AppText>
+        {languages.length > 0 && (
+          <AppText variant="caption" color="primary">
+            {languages.join(' / ')}
+          </AppText>
+        )}
+        <View style={styles.footer}>
+          <AppText variant="caption" color="textSecondary">
+            {t(
+              place.status === 'hidden'
+                ? 'places.underReview'
+                : `places.categories.${place.category}`,
+            )}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
+            {distanceText}
+          </AppText>
         </View>
-      )}
+      </View>
     </Card>
   );
 };
@@ -45,18 +51,13 @@ const PlaceCard = ({ place, distanceText }) => {
 const styles = StyleSheet.create({
   card: { flexGrow: 1, padding: 0 },
   cover: { width: '100%', aspectRatio: 4 / 3 },
-  texts: { gap: 2, padding: spacing.gutter, paddingTop: spacing.sm },
-  distance: {
-    position: 'absolute',
-    top: spacing.sm,
-    left: spacing.sm,
+  texts: { flexGrow: 1, gap: 2, padding: spacing.gutter, paddingTop: spacing.sm },
+  footer: {
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: 2,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: 2,
-    borderRadius: radii.pill,
-    backgroundColor: colors.scrim,
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.xs,
+    marginTop: 'auto',
   },
 });
 

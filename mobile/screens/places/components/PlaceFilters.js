@@ -26,7 +26,10 @@ const PlaceFilters = ({ filter, onChange }) => {
         onPress={() => onChange({ sort })}
         style={styles.sort}
       >
-        <AppText variant="label" color={isSelected ? 'primary' : 'textSecondary'}>
+        <AppText
+          variant={isSelected ? 'label' : 'small'}
+          color={isSelected ? 'primary' : 'textSecondary'}
+        >
           {t(`places.sorts.${sort}`)}
         </AppText>
       </Touchable>

@@ -13,7 +13,7 @@ const RatingLabel = ({ place: { ratingAvg, ratingCount } }) => {
       {ratingCount > 0 && (
         <>
           <Icon name="star" size={14} color="coral" />
-          <AppText variant="label" color="coral">
+          <AppText variant="label" color="coral" style={styles.average}>
             {ratingAvg.toFixed(1)}
           </AppText>
         </>
@@ -33,6 +33,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.xs,
   },
+  // Keeps the average from reading as one number with the review count.
+  average: { marginRight: spacing.xs },
 });
 
 export default RatingLabel;

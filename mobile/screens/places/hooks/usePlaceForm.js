@@ -1,5 +1,6 @@
-import { createPlaceSchema } from '@guzhi/contract/places';
+import { createPlaceSchema, hasPlaceName } from '@guzhi/contract/places';
 import { useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 
 import { getPinValues, useAddressPin } from '../../../hooks/useAddressPin';
 import { useDraftForm } from '../../../hooks/useDraftForm';
@@ -20,6 +21,7 @@ const toFormValues = (place, city) => ({
 
 /** The form of a new place in `city`, or of `place`. */
 export const usePlaceForm = ({ place, city, draft, onSaved }) => {
+  const { t } = useTranslation();
   const queryClient = useQueryClient();
 
   const sendPlace = (body) =>
@@ -47,8 +49,14 @@ export const usePlaceForm = ({ place, city, draft, onSaved }) => {
   const addressPin = useAddressPin({ form, name: 'address', city });
   const isPossibleDuplicate = error?.code === 'possible_duplicate';
 
+  // zod skips the rule that spans both names while another field is invalid.
+  const reportMissingName = () => {
+    if (hasPlaceName(form.getValues())) return;
+    form.setError('nameZh', { message: t('errors.fields.required') });
+  };
+
   const submit = async () => {
-    if (await addressPin.resolvePin()) await form.handleSubmit(saveFields)();
+    if (await addressPin.resolvePin()) await form.handleSubmit(saveFields, reportMissingName)();
   };
 
   return {
