@@ -51,6 +51,20 @@ CREATE TABLE "cities" (
 	CONSTRAINT "cities_source_id_unique" UNIQUE("source_id")
 );
 --> statement-breakpoint
+CREATE TABLE "contacts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"recipient_id" uuid NOT NULL,
+	"state" text NOT NULL,
+	"declined_by" uuid,
+	"note" text,
+	"sender_details" jsonb,
+	"recipient_details" jsonb,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "contacts_state_check" CHECK ("contacts"."state" in ('pending', 'accepted', 'withdrawn')),
+	CONSTRAINT "contacts_distinct_users_check" CHECK ("contacts"."sender_id" <> "contacts"."recipient_id")
+);
+--> statement-breakpoint
 CREATE TABLE "event_announcements" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"event_id" uuid NOT NULL,
@@ -169,6 +183,31 @@ CREATE TABLE "notifications" (
 	"is_mail_pending" boolean NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"read_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "people_cells" (
+	"city_id" uuid NOT NULL,
+	"interest" text NOT NULL,
+	"industry" text NOT NULL,
+	"school_key" text NOT NULL,
+	"cell_id" integer NOT NULL,
+	"member_count" integer NOT NULL,
+	CONSTRAINT "people_cells_pk" PRIMARY KEY("city_id","interest","industry","school_key","cell_id")
+);
+--> statement-breakpoint
+CREATE TABLE "people_interests" (
+	"user_id" uuid NOT NULL,
+	"interest" text NOT NULL,
+	"city_id" uuid NOT NULL,
+	"user_created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "people_interests_user_id_interest_pk" PRIMARY KEY("user_id","interest")
+);
+--> statement-breakpoint
+CREATE TABLE "people_schools" (
+	"city_id" uuid NOT NULL,
+	"school_key" text NOT NULL,
+	"member_count" integer NOT NULL,
+	CONSTRAINT "people_schools_city_id_school_key_pk" PRIMARY KEY("city_id","school_key")
 );
 --> statement-breakpoint
 CREATE TABLE "places" (
@@ -295,14 +334,18 @@ CREATE TABLE "users" (
 	"interests" text[] DEFAULT '{}' NOT NULL,
 	"industry" text,
 	"school" text,
+	"school_key" text,
 	"visible_in_people" boolean DEFAULT false NOT NULL,
+	"cell_id" integer DEFAULT 0 NOT NULL,
 	"role" text DEFAULT 'member' NOT NULL,
 	"status" text DEFAULT 'active' NOT NULL,
 	"is_hidden" boolean DEFAULT false NOT NULL,
+	"is_in_people" boolean GENERATED ALWAYS AS (visible_in_people and status = 'active' and not is_hidden and city_id is not null and display_name is not null) STORED,
 	"push_token" text,
 	"notification_switches" jsonb DEFAULT '{}'::jsonb NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "users_email_unique" UNIQUE("email"),
+	CONSTRAINT "users_cell_check" CHECK (("users"."visible_in_people" or "users"."cell_id" = 0)),
 	CONSTRAINT "users_language_check" CHECK ("users"."language" in ('zh', 'en')),
 	CONSTRAINT "users_chinese_script_check" CHECK ("users"."chinese_script" in ('simplified', 'traditional')),
 	CONSTRAINT "users_role_check" CHECK ("users"."role" in ('member', 'editor', 'moderator')),
@@ -313,6 +356,9 @@ ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contacts" ADD CONSTRAINT "contacts_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contacts" ADD CONSTRAINT "contacts_recipient_id_users_id_fk" FOREIGN KEY ("recipient_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contacts" ADD CONSTRAINT "contacts_declined_by_users_id_fk" FOREIGN KEY ("declined_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "event_announcements" ADD CONSTRAINT "event_announcements_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_host_id_users_id_fk" FOREIGN KEY ("host_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -342,6 +388,9 @@ ALTER TABLE "users" ADD CONSTRAINT "users_city_id_cities_id_fk" FOREIGN KEY ("ci
 CREATE INDEX "identities_user_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "contacts_pair_index" ON "contacts" USING btree (least("sender_id", "recipient_id"),greatest("sender_id", "recipient_id"));--> statement-breakpoint
+CREATE INDEX "contacts_sender_index" ON "contacts" USING btree ("sender_id","state","updated_at","id");--> statement-breakpoint
+CREATE INDEX "contacts_recipient_index" ON "contacts" USING btree ("recipient_id","state","updated_at","id");--> statement-breakpoint
 CREATE INDEX "event_announcements_event_index" ON "event_announcements" USING btree ("event_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "events_city_index" ON "events" USING btree ("city_id","start_at","id");--> statement-breakpoint
 CREATE INDEX "events_host_index" ON "events" USING btree ("host_id");--> statement-breakpoint
@@ -352,6 +401,10 @@ CREATE INDEX "media_unattached_index" ON "media" USING btree ("created_at") WHER
 CREATE INDEX "notifications_user_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "notifications_announcement_index" ON "notifications" USING btree ("announcement_id") WHERE "notifications"."announcement_id" is not null;--> statement-breakpoint
+CREATE INDEX "people_cells_empty_index" ON "people_cells" USING btree ("member_count") WHERE "people_cells"."member_count" = 0;--> statement-breakpoint
+CREATE INDEX "people_interests_list_index" ON "people_interests" USING btree ("city_id","interest","user_created_at","user_id");--> statement-breakpoint
+CREATE INDEX "people_schools_popularity_index" ON "people_schools" USING btree ("city_id","member_count","school_key");--> statement-breakpoint
+CREATE INDEX "people_schools_empty_index" ON "people_schools" USING btree ("member_count") WHERE "people_schools"."member_count" = 0;--> statement-breakpoint
 CREATE INDEX "places_rating_index" ON "places" USING btree ("city_id","rating_score","created_at","id");--> statement-breakpoint
 CREATE INDEX "places_newest_index" ON "places" USING btree ("city_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "places_distance_index" ON "places" USING gist ("city_id","point");--> statement-breakpoint
@@ -368,4 +421,8 @@ CREATE INDEX "posts_city_index" ON "posts" USING btree ("city_id","created_at","
 CREATE INDEX "posts_author_index" ON "posts" USING btree ("author_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "replies_thread_index" ON "replies" USING btree ("post_id","thread_sequence","sequence");--> statement-breakpoint
 CREATE INDEX "replies_author_index" ON "replies" USING btree ("author_id");--> statement-breakpoint
-CREATE INDEX "tags_use_count_index" ON "tags" USING btree ("city_id","use_count","key");
+CREATE INDEX "tags_use_count_index" ON "tags" USING btree ("city_id","use_count","key");--> statement-breakpoint
+CREATE INDEX "users_people_index" ON "users" USING btree ("city_id","created_at","id") WHERE "users"."is_in_people";--> statement-breakpoint
+CREATE INDEX "users_people_industry_index" ON "users" USING btree ("city_id","industry","created_at","id") WHERE "users"."is_in_people";--> statement-breakpoint
+CREATE INDEX "users_people_school_index" ON "users" USING btree ("city_id","school_key","created_at","id") WHERE "users"."is_in_people";--> statement-breakpoint
+CREATE INDEX "users_people_cell_index" ON "users" USING btree ("city_id","cell_id","created_at","id") WHERE "users"."is_in_people";
