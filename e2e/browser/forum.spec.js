@@ -110,3 +110,26 @@ test(
     await expect(getPostCard(page, DIM_SUM_TITLE)).toBeVisible();
   },
 );
+
+test(
+  'reopens a dismissed menu and deletes the post from it',
+  { tag: '@english-only' },
+  async ({ page, t, openApp, captureScreen }) => {
+    const author = await createUser();
+    await requireSuccess(
+      author.api.post('/posts', { cityId: author.cityId, body: 'Desk for sale' }),
+    );
+    await openApp(author);
+    await openForum(page, t);
+    await getPostCard(page, 'Desk for sale').click();
+    await getButton(page, t('common.more')).click();
+    await getButton(page, t('common.cancel')).click();
+
+    await getButton(page, t('common.more')).click();
+    await getButton(page, t('forum.post.delete')).click();
+    await getButton(page, t('common.delete')).click();
+
+    await expect(getButton(page, t('forum.empty.action'))).toBeVisible();
+    await captureScreen('forum-empty');
+  },
+);

@@ -40,7 +40,7 @@ const PagedList = ({
   const insetStyle = { paddingHorizontal: cellPadding };
 
   const renderCell = useCallback(
-    (itemInfo) => <View style={{ padding: cellPadding }}>{renderItem(itemInfo)}</View>,
+    (itemInfo) => <View style={{ flexGrow: 1, padding: cellPadding }}>{renderItem(itemInfo)}</View>,
     [cellPadding, renderItem],
   );
 

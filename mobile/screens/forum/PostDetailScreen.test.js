@@ -51,7 +51,7 @@ describe('Post Detail links', () => {
       linkPreviews: [{ ...target, url, isAvailable: true, title: 'Winter tyres' }],
     });
 
-    await pressByText('Winter tyres');
+    fireEvent.press(await screen.findByRole('button', { name: /Winter tyres/ }));
 
     await waitFor(() => expect(navigationRef.getCurrentRoute().params).toEqual({ id: target.id }));
   });
