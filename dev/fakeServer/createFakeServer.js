@@ -1,5 +1,6 @@
 import { AxiosError } from 'axios';
 
+import { createFakeSocket } from './createFakeSocket.js';
 import { createFakeTransport } from './createFakeTransport.js';
 import { buildUser, TORONTO, VANCOUVER } from './factories.js';
 import { FakeApiError } from './FakeApiError.js';
@@ -18,6 +19,7 @@ const matchesEndpoint = (endpoint, request) => {
 
 /** An in-memory API with one account. It stores and returns records, and has no business rules. */
 export const createFakeServer = ({ user, records } = {}) => {
+  const socket = createFakeSocket();
   const pendingFailures = [];
   const responsesByIdempotencyKey = new Map();
 
@@ -64,7 +66,8 @@ export const createFakeServer = ({ user, records } = {}) => {
     token: createId(),
     records: createRecordStore({ cities: [TORONTO, VANCOUVER], ...records }),
     requests: [],
-    transport: createFakeTransport(handleRequest),
+    socket,
+    transport: { ...createFakeTransport(handleRequest), socketAdapter: () => socket },
     findRequests: (endpoint) =>
       server.requests.filter((request) => matchesEndpoint(endpoint, request)),
     /** `failure` is `timeout`, `network_error`, `lost_response` or an error code of the contract. */

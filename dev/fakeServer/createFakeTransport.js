@@ -21,7 +21,7 @@ const readRequest = ({ method, url, params = {}, data, headers }) => ({
  */
 export const createFakeTransport = (handleRequest) => ({
   apiUrl: API_URL,
-  createFilePart: ({ uri, name, mimeType }) => ({ uri, name, type: mimeType }),
+  createFilePart: ({ name, mimeType }) => new File([], name, { type: mimeType }),
   axiosAdapter: async (config) => {
     const { axiosErrorCode, ...response } = await handleRequest(readRequest(config));
     if (axiosErrorCode) throw new AxiosError('no response', axiosErrorCode, config);

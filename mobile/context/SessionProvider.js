@@ -10,6 +10,7 @@ import {
   CURRENT_USER_QUERY_KEY,
   subscribeToDeviceState,
 } from '../services/queryClient';
+import { createSocket } from '../services/socket';
 import QueryProvider from './QueryProvider';
 import { SessionContext } from './SessionContext';
 
@@ -23,7 +24,7 @@ const SessionProvider = ({ children }) => {
       const queryClient = createQueryClient();
       if (user) queryClient.setQueryData(CURRENT_USER_QUERY_KEY, user);
       configureClient({ transport, token });
-      setSession({ token, queryClient });
+      setSession({ token, queryClient, socket: token && createSocket({ transport, token }) });
     },
     [transport],
   );
@@ -56,6 +57,7 @@ const SessionProvider = ({ children }) => {
   const value = useMemo(
     () => ({
       token: session?.token,
+      socket: session?.socket,
       signIn: async ({ token, user }) => {
         await tokenStore.setToken(token);
         startSession({ token, user });

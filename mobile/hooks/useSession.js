@@ -2,5 +2,5 @@ import { useContext } from 'react';
 
 import { SessionContext } from '../context/SessionContext';
 
-/** Returns `{token, signIn, signOut}`. `token` is null while signed out. */
+/** Returns `{token, socket, signIn, signOut}`. `token` and `socket` are null while signed out. */
 export const useSession = () => useContext(SessionContext);

@@ -35,6 +35,7 @@ export const renderApp = (options) =>
 /** Launches the app signed in, and opens a tab or stack screen by its route name. */
 export const renderScreen = async (routeName, { params, ...options } = {}) => {
   const result = await renderApp(options);
+  await waitFor(() => expect(navigationRef.getRootState().routeNames).toContain('Tabs'));
   await act(async () => {
     if (routeName in TABS) navigationRef.navigate('Tabs', { screen: routeName, params });
     else navigationRef.navigate(routeName, params);

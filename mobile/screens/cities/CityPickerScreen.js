@@ -10,10 +10,10 @@ import PagedList from '../../components/PagedList';
 import Screen from '../../components/Screen';
 import SearchField from '../../components/SearchField';
 import { spacing } from '../../constants/theme';
+import { usePositionRequest } from '../../hooks/usePositionRequest';
 import CityRow from './components/CityRow';
 import { useCitySearch } from './hooks/useCitySearch';
 import { useCitySelection } from './hooks/useCitySelection';
-import { usePositionRequest } from './hooks/usePositionRequest';
 
 const CityPickerScreen = () => {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ import { useProfileForm } from './hooks/useProfileForm';
 const OnboardingScreen = () => {
   const { t } = useTranslation();
   const { signOut } = useSession();
-  const { control, submitForm, isSubmitting, error } = useProfileForm();
+  const { control, avatarUploads, submitForm, isSubmitting, error } = useProfileForm();
 
   return (
     <FormScreen
@@ -24,7 +24,7 @@ const OnboardingScreen = () => {
       isSubmitting={isSubmitting}
       error={error}
     >
-      <ProfileFields control={control} />
+      <ProfileFields control={control} avatarUploads={avatarUploads} />
     </FormScreen>
   );
 };

@@ -7,12 +7,13 @@ import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import ChipGroup from '../../../components/ChipGroup';
 import FormTextField from '../../../components/FormTextField';
+import ImageField from '../../../components/media/ImageField';
 import RowGroup from '../../../components/RowGroup';
 import SwitchRow from '../../../components/SwitchRow';
 import CityField from './CityField';
 
 /** The inputs of useProfileForm. */
-const ProfileFields = ({ control }) => {
+const ProfileFields = ({ control, avatarUploads }) => {
   const { t } = useTranslation();
   const { field: interests } = useController({ control, name: 'interests' });
   const { field: industry } = useController({ control, name: 'industry' });
@@ -20,6 +21,7 @@ const ProfileFields = ({ control }) => {
 
   return (
     <>
+      <ImageField uploads={avatarUploads} shape="avatar" />
       <FormTextField
         control={control}
         name="displayName"

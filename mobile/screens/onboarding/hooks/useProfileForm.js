@@ -1,14 +1,15 @@
 import { profileFormSchema } from '@guzhi/contract/users';
+import { useMutation } from '@tanstack/react-query';
 
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useUpdateMe } from '../../../hooks/useUpdateMe';
+import { useUploads } from '../../../hooks/useUploads';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { getCurrentLocale } from '../../../locales/i18n';
 
 const getProfileValues = (user) => ({
   displayName: user.displayName ?? '',
   cityId: user.cityId,
-  avatarId: user.avatarId,
   interests: user.interests,
   industry: user.industry,
   school: user.school ?? '',
@@ -19,13 +20,21 @@ const getProfileValues = (user) => ({
 export const useProfileForm = ({ onSaved } = {}) => {
   const user = useCurrentUser();
   const form = useZodForm(profileFormSchema, { defaultValues: getProfileValues(user) });
-  const updateMe = useUpdateMe();
+  const avatarUploads = useUploads({
+    media: user.avatarId ? [{ id: user.avatarId, thumbUrl: user.avatarUrl }] : [],
+    maxImageCount: 1,
+  });
+  const { mutateAsync: updateMe } = useUpdateMe();
+
+  const saveProfile = useMutation({
+    mutationFn: (profile) =>
+      avatarUploads.submit(([avatarId = null]) =>
+        updateMe({ ...profile, avatarId, ...getCurrentLocale() }),
+      ),
+  });
 
   const submitForm = form.handleSubmit((profile) =>
-    updateMe.mutate(
-      { ...profile, ...getCurrentLocale() },
-      { onSuccess: onSaved, onError: form.showServerErrors },
-    ),
+    saveProfile.mutate(profile, { onSuccess: onSaved, onError: form.showServerErrors }),
   );
 
   // The field with the error may be scrolled out of view, so the footer reports it too.
@@ -33,8 +42,9 @@ export const useProfileForm = ({ onSaved } = {}) => {
 
   return {
     control: form.control,
+    avatarUploads,
     submitForm,
-    isSubmitting: updateMe.isPending,
-    error: hasFieldErrors ? { code: 'invalid_input' } : updateMe.error,
+    isSubmitting: saveProfile.isPending,
+    error: hasFieldErrors ? { code: 'invalid_input' } : saveProfile.error,
   };
 };

@@ -1,0 +1,61 @@
+import { findSignInCode } from '@guzhi/dev/smtpCatcher.js';
+
+import { createEmail, getApiUrl, getMails } from '../support/backend.js';
+import { expect, test } from './support/fixtures.js';
+
+test('shows the screens from Welcome to an empty Home', async ({
+  page,
+  t,
+  openApp,
+  captureScreen,
+}) => {
+  const email = createEmail();
+  await openApp(null);
+  await expect(page.getByRole('heading', { name: t('auth.title') })).toBeVisible();
+  await captureScreen('welcome');
+
+  await page.getByRole('textbox', { name: t('auth.email') }).fill(email);
+  await page.getByRole('button', { name: t('auth.sendCode') }).click();
+  const codeInput = page.getByRole('textbox', { name: t('auth.code') });
+  await expect(codeInput).toBeVisible();
+  await captureScreen('welcome-code');
+
+  await codeInput.fill(findSignInCode(await getMails(email), email));
+  await page.getByRole('textbox', { name: t('onboarding.displayName') }).fill('小梅 Mei');
+  await page.getByRole('button', { name: t('onboarding.cityPlaceholder') }).click();
+  await expect(page.getByRole('heading', { name: t('cities.popular') })).toBeVisible();
+  await captureScreen('city-picker');
+
+  await page.getByPlaceholder(t('cities.searchPlaceholder')).fill('wengehua');
+  await page.getByRole('button', { name: /^(Vancouver|温哥华).+British Columbia/ }).click();
+  await page.getByText(t('onboarding.interests.hiking')).click();
+  await captureScreen('onboarding');
+
+  await page.getByText(t('onboarding.visibleInPeopleHint')).scrollIntoViewIfNeeded();
+  await captureScreen('onboarding-end');
+
+  await page.getByRole('button', { name: t('onboarding.submit') }).click();
+  await expect(page.getByText(t('home.emptyTitle'))).toBeVisible();
+  await captureScreen('home-empty');
+});
+
+test('shows Home with content', async ({ page, t, openApp, captureScreen }) => {
+  await openApp();
+  await expect(page.getByRole('heading', { name: t('home.newestPosts') })).toBeVisible();
+  await captureScreen('home');
+
+  await page.getByRole('button', { name: t('home.account') }).click();
+  await expect(page.getByRole('button', { name: t('auth.signOut') })).toBeVisible();
+  await captureScreen('account-sheet');
+});
+
+test('shows the update screen after a 426', async ({ page, t, openApp, captureScreen }) => {
+  await page.route(`${getApiUrl()}/me`, (route) =>
+    route.fulfill({ status: 426, json: { error: { code: 'update_required' } } }),
+  );
+
+  await openApp();
+
+  await expect(page.getByText(t('auth.update.title'))).toBeVisible();
+  await captureScreen('update-required');
+});

@@ -1,0 +1,33 @@
+import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+
+export const pressButton = async (name) =>
+  fireEventAsync.press(await screen.findByRole('button', { name }));
+
+export const typeText = async (label, text) =>
+  fireEventAsync.changeText(await screen.findByLabelText(label), text);
+
+export const requestCode = async (email) => {
+  await typeText('E-mail', email);
+  await pressButton('Send code');
+};
+
+/** Signs in from Welcome. The fake server accepts every code. */
+export const signIn = async () => {
+  await requestCode('member@example.com');
+  await typeText('Code', '123456');
+};
+
+export const fillRequiredProfile = async ({ displayName, cityName }) => {
+  await typeText('Display name', displayName);
+  await pressButton('City, Choose your city');
+  fireEvent.changeText(await screen.findByPlaceholderText(/^Search in English/), cityName);
+  const [cityRow] = await screen.findAllByRole('button', { name: new RegExp(`^${cityName},`) });
+  fireEvent.press(cityRow);
+  await screen.findByRole('button', { name: `City, ${cityName}` });
+};
+
+export const signOut = async () => {
+  await pressButton('Account');
+  await pressButton('Sign out');
+  await screen.findByLabelText('E-mail');
+};
