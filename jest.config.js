@@ -61,6 +61,8 @@ const createAcceptanceProject = (platform) =>
 export default {
   // With a cold cache, a file's first test also transforms React Native's lazily loaded modules.
   testTimeout: 120_000,
+  // The default leaves one core unused, which is half of a two-core machine.
+  maxWorkers: '100%',
   projects: [
     createProject('ios', 'ios', {
       testMatch: ['<rootDir>/mobile/**/*.test.js', '<rootDir>/dev/{jest,fakeServer}/**/*.test.js'],

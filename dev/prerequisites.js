@@ -20,8 +20,8 @@ const findExecutable = (command) => which.sync(command, { nothrow: true });
 export const hasFfmpeg = () => ['ffmpeg', 'ffprobe'].every(findExecutable);
 
 export const findChromium = () => {
-  const { CHROMIUM_PATH } = process.env;
-  return (CHROMIUM_PATH ? [CHROMIUM_PATH] : CHROMIUM_COMMANDS).map(findExecutable).find(Boolean);
+  const commands = process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : CHROMIUM_COMMANDS;
+  return commands.map(findExecutable).find(Boolean);
 };
 
 export const checkNode = async () => {

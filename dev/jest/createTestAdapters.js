@@ -1,17 +1,7 @@
 import { Pressable, View } from 'react-native';
 
+import { createFakePushGateway } from '../fakePushGateway';
 import TestMapView from './TestMapView';
-
-const createListenerSet = () => {
-  const listeners = new Set();
-  return {
-    subscribe: (listener) => {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-    emit: (value) => listeners.forEach((listener) => listener(value)),
-  };
-};
 
 const createTokenStore = () => {
   let storedToken = null;
@@ -27,16 +17,17 @@ const createTokenStore = () => {
 };
 
 const createNetwork = () => {
-  const listeners = createListenerSet();
+  const listeners = new Set();
   let isOnline = true;
   return {
     subscribe: (listener) => {
+      listeners.add(listener);
       listener(isOnline);
-      return listeners.subscribe(listener);
+      return () => listeners.delete(listener);
     },
     setOnline: (value) => {
       isOnline = value;
-      listeners.emit(value);
+      listeners.forEach((listener) => listener(isOnline));
     },
   };
 };
@@ -60,23 +51,12 @@ const createDraftFiles = () => {
   };
 };
 
+/** `displayPush` receives the `{title, body, onClick}` of each notification that is shown. */
 const createPushAdapters = () => {
-  const messageListeners = createListenerSet();
-  const openListeners = createListenerSet();
-  const pushGateway = {
-    register: jest.fn(async () => 'test-push-token'),
-    unregister: jest.fn(async () => {}),
-    onMessage: messageListeners.subscribe,
-    onOpen: openListeners.subscribe,
-    emitMessage: messageListeners.emit,
-    emitOpen: openListeners.emit,
-  };
+  const displayPush = jest.fn();
   return {
-    pushGateway,
-    createPushGateway: ({ socket }) => {
-      socket.on('notification:created', messageListeners.emit);
-      return pushGateway;
-    },
+    displayPush,
+    createPushGateway: (options) => createFakePushGateway({ ...options, display: displayPush }),
   };
 };
 
