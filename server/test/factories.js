@@ -8,6 +8,14 @@ import { cities } from '../src/db/tables/cities.js';
 import { users } from '../src/db/tables/users.js';
 import { createSession } from '../src/features/auth/sessionService.js';
 
+const UNLISTED_CITY_COLUMNS = {
+  population: 0,
+  popularityRank: 1_000_000,
+  nameKeys: [],
+  regionKeys: [],
+  searchText: '',
+};
+
 export const findCityByName = async ({ db }, nameEn) => {
   const [city] = await db
     .select()
@@ -20,7 +28,12 @@ export const findCityByName = async ({ db }, nameEn) => {
 /** An empty city at the position and in the time zone of a real one, for one test's content. */
 export const createTestCity = async (server, nameEn = 'Toronto') => {
   const id = randomUUID();
-  const values = { ...(await findCityByName(server, nameEn)), id, sourceId: id, population: 0 };
+  const values = {
+    ...(await findCityByName(server, nameEn)),
+    ...UNLISTED_CITY_COLUMNS,
+    id,
+    sourceId: id,
+  };
   return (await server.db.insert(cities).values(values).returning())[0];
 };
 
