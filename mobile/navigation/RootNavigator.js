@@ -7,6 +7,7 @@ import { useState } from 'react';
 import { colors } from '../constants/theme';
 import { navigationRef } from './navigationRef';
 import PendingLinkOpener from './PendingLinkOpener';
+import RealtimeConnection from './RealtimeConnection';
 import { ROUTES_BY_STAGE } from './routes';
 
 const Stack = createNativeStackNavigator();
@@ -33,6 +34,7 @@ const RootNavigator = ({ stage, pendingLink }) => {
           ))}
         </Stack.Navigator>
         {isReady && stage === 'signedIn' && <PendingLinkOpener pendingLink={pendingLink} />}
+        {stage === 'signedIn' && <RealtimeConnection />}
       </BottomSheetModalProvider>
     </NavigationContainer>
   );

@@ -1,3 +1,4 @@
+import EventsScreen from '../screens/events/EventsScreen';
 import ForumScreen from '../screens/forum/ForumScreen';
 import HomeScreen from '../screens/home/HomeScreen';
 import PlacesScreen from '../screens/places/PlacesScreen';
@@ -12,4 +13,5 @@ export const TABS = {
     labelKey: 'home.tabs.forum',
     isRaised: true,
   },
+  Events: { component: EventsScreen, icon: 'calendar', labelKey: 'events.title' },
 };

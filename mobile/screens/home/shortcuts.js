@@ -14,5 +14,12 @@ export const SHORTCUTS = [
     routeName: 'PlaceForm',
     requiresWrite: true,
   },
+  {
+    labelKey: 'events.shortcut',
+    icon: 'calendar',
+    color: 'amber',
+    routeName: 'EventForm',
+    requiresWrite: true,
+  },
   { labelKey: 'home.shortcuts.changeCity', icon: 'earth', color: 'blue', routeName: 'CityPicker' },
 ];

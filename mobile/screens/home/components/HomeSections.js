@@ -1,3 +1,4 @@
+import UpcomingEvents from '../../events/components/UpcomingEvents';
 import TopPlaces from '../../places/components/TopPlaces';
 import GreetingBanner from './GreetingBanner';
 import NewestPosts from './NewestPosts';
@@ -8,6 +9,7 @@ const HomeSections = ({ home }) => (
   <>
     <GreetingBanner />
     <ShortcutRow />
+    <UpcomingEvents events={home.events} />
     <TopPlaces places={home.topPlaces} />
     <NewestPosts posts={home.posts} />
   </>
