@@ -96,7 +96,7 @@ export const eventSubscriptionSchema = z.object({ eventId: idSchema });
 const eventCardShape = {
   id: idSchema,
   cityId: idSchema,
-  city: citySchema.pick({ id: true, nameZh: true, nameZhHant: true, nameEn: true }),
+  city: citySchema,
   hostId: idSchema,
   host: userSummarySchema,
   title: z.string(),

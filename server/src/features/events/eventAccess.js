@@ -3,11 +3,18 @@ import AsyncLock from 'async-lock';
 import { runTransaction } from '../../db/transaction.js';
 import { ApiError, createNotFoundError } from '../../http/ApiError.js';
 import { lockEventRow, selectEventAccess } from './eventQueries.js';
+import { getEventStatus } from './eventTimes.js';
 
 const eventQueues = new AsyncLock({ maxPending: Infinity });
 
 export const createEventClosedError = (event, reason) =>
   new ApiError('event_closed', `event ${event.id} is ${reason}`);
+
+/** Throws a 409 when the event is cancelled or has ended. */
+export const requireScheduledEvent = (event, now) => {
+  const status = getEventStatus(event, now);
+  if (status !== 'scheduled') throw createEventClosedError(event, status);
+};
 
 /** Returns `{hostId, rsvpState, waitlistPosition}`, or throws a 404 unless `viewer` may see it. */
 export const requireEventAccess = async (db, viewer, eventId) => {

@@ -6,6 +6,7 @@ import { definePreparedQuery } from '../../db/preparedQuery.js';
 import { cities } from '../../db/tables/cities.js';
 import { events, isRsvpActive, rsvps } from '../../db/tables/events.js';
 import { users } from '../../db/tables/users.js';
+import { CITY_FIELDS } from '../cities/cityQueries.js';
 import { selectFirstMedia } from '../media/mediaViews.js';
 import { USER_SUMMARY_FIELDS } from '../users/userSummary.js';
 import {
@@ -36,12 +37,7 @@ const VIEWER_RSVP_FIELDS = {
 const CARD_FIELDS = {
   ...VIEWER_RSVP_FIELDS,
   id: events.id,
-  city: {
-    id: cities.id,
-    nameZh: cities.nameZh,
-    nameZhHant: cities.nameZhHant,
-    nameEn: cities.nameEn,
-  },
+  city: CITY_FIELDS,
   host: USER_SUMMARY_FIELDS,
   title: events.title,
   startLocal: events.startLocal,

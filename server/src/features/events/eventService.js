@@ -3,12 +3,12 @@ import { findCity, requireCity } from '../cities/cityQueries.js';
 import { createOnce } from '../idempotency/createOnce.js';
 import { attachImage } from '../media/mediaAttachments.js';
 import { consumeRateLimit, recordUsage } from '../rateLimits/rateLimitService.js';
-import { createEventClosedError, runEventTransaction } from './eventAccess.js';
+import { requireScheduledEvent, runEventTransaction } from './eventAccess.js';
 import { notifyAttendees } from './eventNotifications.js';
 import { insertEvent, updateEventRow } from './eventQueries.js';
 import { emitEventCancelled } from './eventRealtime.js';
 import { scheduleEventReminder } from './eventReminders.js';
-import { deriveInstants, getEventStatus, requireFutureInstant } from './eventTimes.js';
+import { deriveInstants, requireFutureInstant } from './eventTimes.js';
 import { getEvent } from './eventViews.js';
 import { promoteWaitlistedUsers } from './rsvpService.js';
 
@@ -33,8 +33,7 @@ export const createEvent = async (context, viewer, { coverId, ...fields }, idemp
 /** Validates the edited event as a whole, and returns its `startAt` and `endAt`. */
 const validateEdit = async (tx, event, editedEvent) => {
   const now = tx.clock.now();
-  const status = getEventStatus(event, now);
-  if (status !== 'scheduled') throw createEventClosedError(event, status);
+  requireScheduledEvent(event, now);
 
   const { capacity, goingCount, startLocal, endLocal } = editedEvent;
   if (capacity !== null && capacity < goingCount) {
@@ -90,9 +89,9 @@ export const markEventCancelled = async (tx, event) => {
 export const cancelEvent = async (context, viewer, eventId) => {
   await runEventTransaction(context, viewer, eventId, async (tx, event) => {
     requireOwner(viewer, event.hostId);
-    const status = getEventStatus(event, tx.clock.now());
-    if (status === 'ended') throw createEventClosedError(event, status);
-    if (status === 'scheduled') await markEventCancelled(tx, event);
+    if (event.status === 'cancelled') return;
+    requireScheduledEvent(event, tx.clock.now());
+    await markEventCancelled(tx, event);
   });
   return getEvent(context, viewer, eventId);
 };

@@ -1,7 +1,11 @@
 import { isActiveRsvpState, isEventFull } from '@guzhi/contract/events';
 
 import { ApiError, createNotFoundError, requireOwner } from '../../http/ApiError.js';
-import { createEventClosedError, runEventTransaction } from './eventAccess.js';
+import {
+  createEventClosedError,
+  requireScheduledEvent,
+  runEventTransaction,
+} from './eventAccess.js';
 import { notifyUsers } from './eventNotifications.js';
 import { emitRsvpChanged, emitRsvpPromoted } from './eventRealtime.js';
 import { isEventUpcoming } from './eventTimes.js';
@@ -74,6 +78,7 @@ export const cancelRsvp = (context, viewer, eventId) =>
 export const removeAttendee = (context, viewer, eventId, userId) =>
   runEventTransaction(context, viewer, eventId, async (tx, event) => {
     requireOwner(viewer, event.hostId);
+    requireScheduledEvent(event, tx.clock.now());
     const wasAttendee = await endRsvp(tx, event, userId, 'removed');
     if (!wasAttendee) throw createNotFoundError('attendee', userId);
     await notifyUsers(tx, event, [userId], { type: 'rsvp_removed' });

@@ -174,6 +174,14 @@ describe('DELETE /events/:id/attendees/:userId', () => {
     expect(body.error.code).toBe('removed_from_event');
   });
 
+  it('returns 409 after endAt', async () => {
+    const { event, path, host, attendees } = await createFullEvent(0);
+
+    advanceClockTo(server, event.endAt);
+
+    expect((await host.api.delete(`${path}/attendees/${attendees[0].id}`)).status).toBe(409);
+  });
+
   it('returns 404 for a user without an RSVP', async () => {
     const { path, host, viewer } = await createEventFixture(server);
 

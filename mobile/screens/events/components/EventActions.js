@@ -1,0 +1,22 @@
+import ContentMenu from '../../../components/ContentMenu';
+import DetailActions from '../../../components/DetailActions';
+import { useHostActions } from '../hooks/useHostActions';
+
+/** Event Detail's header buttons. */
+const EventActions = ({ event }) => {
+  const hostActions = useHostActions(event);
+  const { id, title, host, isHidden } = event;
+  const status = isHidden ? 'hidden' : 'visible';
+
+  return (
+    <>
+      <DetailActions target={{ type: 'event', id, title }} />
+      <ContentMenu
+        target={{ type: 'event', id, authorId: host.id, authorName: host.displayName, status }}
+        ownActions={hostActions}
+      />
+    </>
+  );
+};
+
+export default EventActions;

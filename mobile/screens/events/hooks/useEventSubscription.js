@@ -1,0 +1,46 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
+
+import { useSession } from '../../../hooks/useSession';
+import { invalidateEvent } from './eventCache';
+
+// A burst of sign-ups causes one refetch an interval, not one a sign-up.
+const REFETCH_INTERVAL_MS = 500;
+
+/** Keeps an event and its attendees current while the calling screen has focus. */
+export const useEventSubscription = (eventId) => {
+  const queryClient = useQueryClient();
+  const { socket } = useSession();
+
+  useFocusEffect(
+    useCallback(() => {
+      let refetchTimer = null;
+
+      // The refetch covers the changes from before the subscription began.
+      const subscribe = () =>
+        socket.emit('event:subscribe', { eventId }, () =>
+          invalidateEvent(queryClient, eventId, { cancelRefetch: false }),
+        );
+
+      const scheduleRefetch = (change) => {
+        if (change.eventId !== eventId || refetchTimer !== null) return;
+        refetchTimer = setTimeout(() => {
+          refetchTimer = null;
+          invalidateEvent(queryClient, eventId);
+        }, REFETCH_INTERVAL_MS);
+      };
+
+      socket.on('connect', subscribe);
+      socket.on('rsvp:changed', scheduleRefetch);
+      if (socket.connected) subscribe();
+
+      return () => {
+        clearTimeout(refetchTimer);
+        socket.off('connect', subscribe);
+        socket.off('rsvp:changed', scheduleRefetch);
+        if (socket.connected) socket.emit('event:unsubscribe', { eventId });
+      };
+    }, [eventId, queryClient, socket]),
+  );
+};

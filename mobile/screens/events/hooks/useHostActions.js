@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '../../../utils/toast';
+import { useCancelEvent } from './useHostMutations';
+
+/** What the host can do with `event` now, most used first, in ActionSheet's shape. */
+export const useHostActions = ({ id, status, isHidden, goingCount, waitlistCount }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const cancellation = useCancelEvent(id);
+  const isScheduled = status === 'scheduled';
+  const canAnnounce = !isHidden && goingCount + waitlistCount > 0;
+
+  const actions = [
+    canAnnounce && {
+      label: t('events.host.announce'),
+      icon: 'megaphone-outline',
+      onPress: () => navigation.navigate('EventAnnouncement', { id }),
+    },
+    isScheduled && {
+      label: t('events.host.edit'),
+      icon: 'create-outline',
+      onPress: () => navigation.navigate('EventForm', { id }),
+    },
+    {
+      label: t('events.host.copy'),
+      icon: 'copy-outline',
+      onPress: () => navigation.navigate('EventForm', { copyFromId: id }),
+    },
+    isScheduled && {
+      label: t('events.host.cancel'),
+      icon: 'close-circle-outline',
+      isDestructive: true,
+      confirmation: {
+        title: t('events.host.cancelTitle'),
+        message: t('events.host.cancelMessage'),
+        confirmLabel: t('events.host.cancelConfirm'),
+      },
+      onPress: () =>
+        cancellation.mutate(undefined, { onSuccess: () => showToast(t('events.host.cancelled')) }),
+    },
+  ];
+
+  return actions.filter(Boolean).map((action) => ({ ...action, requiresWrite: true }));
+};
