@@ -12,6 +12,8 @@ export const FIELD_ERROR_CODES = [
   'invalid_code_format',
   'invalid_url',
   'invalid_phone',
+  'invalid_wechat_id',
+  'contact_required',
   'not_integer',
   'in_the_past',
   'before_start',

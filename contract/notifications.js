@@ -13,6 +13,8 @@ export const NOTIFICATION_KIND_BY_TYPE = {
   event_changed: 'eventChanges',
   event_announcement: 'announcements',
   event_reminder: 'reminders',
+  contact_requested: 'contacts',
+  contact_accepted: 'contacts',
 };
 
 export const NOTIFICATION_KINDS = [...new Set(Object.values(NOTIFICATION_KIND_BY_TYPE))];

@@ -1,11 +1,13 @@
 import { authRoutes } from './features/auth/authRoutes.js';
 import { eventRoutes } from './features/events/eventRoutes.js';
 import { cityRoutes } from './features/cities/cityRoutes.js';
+import { contactRoutes } from './features/contacts/contactRoutes.js';
 import { geocodingRoutes } from './features/geocoding/geocodingRoutes.js';
 import { healthRoutes } from './features/health/healthRoutes.js';
 import { homeRoutes } from './features/home/homeRoutes.js';
 import { mediaRoutes } from './features/media/mediaRoutes.js';
 import { notificationRoutes } from './features/notifications/notificationRoutes.js';
+import { peopleRoutes } from './features/people/peopleRoutes.js';
 import { placeRoutes } from './features/places/placeRoutes.js';
 import { reviewRoutes } from './features/places/reviewRoutes.js';
 import { postRoutes } from './features/posts/postRoutes.js';
@@ -26,4 +28,6 @@ export const ROUTES = [
   ...reviewRoutes,
   ...eventRoutes,
   ...notificationRoutes,
+  ...peopleRoutes,
+  ...contactRoutes,
 ];
