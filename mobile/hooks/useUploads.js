@@ -2,12 +2,7 @@ import { MAX_IMAGE_COUNT } from '@guzhi/contract/limits';
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 
 import { createUploadQueue } from '../services/uploads/createUploadQueue';
-import {
-  createAttachedItem,
-  isPending,
-  restoreItems,
-  serializeItems,
-} from '../services/uploads/uploadItems';
+import { createAttachedItem, restoreItems, serializeItems } from '../services/uploads/uploadItems';
 import { useAdapters } from './useAdapters';
 import { useIsOffline } from './useIsOffline';
 
@@ -42,7 +37,6 @@ export const useUploads = ({ draftItems, media, maxImageCount = MAX_IMAGE_COUNT 
     items,
     maxImageCount,
     draftItems: useMemo(() => JSON.parse(draftJson), [draftJson]),
-    isUploading: items.some(isPending),
     isDirty: joinIds(items) !== joinIds(savedItems),
     addFile: queue.addFile,
     removeItem: queue.removeItem,

@@ -12,11 +12,14 @@ import { createThumbnail } from './thumbnails.js';
 // The long side is limited only by what phones can draw, so a long screenshot stays readable.
 const SIZE_LIMITS = { maxShortSide: 1440, maxLongSide: 16_000 };
 
+// A progressive image or a GIF cannot be decoded row by row: 100 megapixels would take 350 MB.
+const MAX_BUFFERED_PIXELS = 25_000_000;
+
 // Beyond either limit, an animation keeps only its first frame.
 const MAX_ANIMATION_FRAME_COUNT = 500;
 const MAX_ANIMATION_PIXELS = 40_000_000;
 
-// No file is read twice, so a cache would only hold memory and file descriptors.
+// Each upload is processed once, so a cache would only hold memory and file descriptors.
 sharp.cache(false);
 sharp.concurrency(1);
 const limitConcurrency = pLimit(2);
@@ -27,12 +30,13 @@ const throwDecodeError = () => {
 
 const readHeader = async (inputPath) => {
   const image = sharp(inputPath, { limitInputPixels: false });
-  const { autoOrient: size, pages: frameCount = 1 } = await image
-    .metadata()
-    .catch(throwDecodeError);
+  const metadata = await image.metadata().catch(throwDecodeError);
+  const { autoOrient: size, pages: frameCount = 1, format, isProgressive } = metadata;
+
   const pixelCount = size.width * size.height;
-  if (pixelCount > MAX_IMAGE_PIXELS) {
-    throw new ApiError('too_large', `pixel count (${pixelCount}) must be <= ${MAX_IMAGE_PIXELS}`);
+  const maxPixelCount = isProgressive || format === 'gif' ? MAX_BUFFERED_PIXELS : MAX_IMAGE_PIXELS;
+  if (pixelCount > maxPixelCount) {
+    throw new ApiError('too_large', `pixel count (${pixelCount}) must be <= ${maxPixelCount}`);
   }
   const maxFrameCount = Math.min(MAX_ANIMATION_FRAME_COUNT, MAX_ANIMATION_PIXELS / pixelCount);
   return { size, isAnimated: frameCount > 1 && frameCount <= maxFrameCount };

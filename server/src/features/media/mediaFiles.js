@@ -9,9 +9,10 @@ import { ApiError } from '../../http/ApiError.js';
 import { enqueueJob } from '../../jobs/enqueueJob.js';
 import { addMilliseconds, DAY_MS } from '../../time.js';
 
-const KEY_RANDOM_BYTES = 16;
+// 96 bits cannot be guessed, and a feed page holds 60 keys.
+const KEY_RANDOM_BYTES = 12;
 
-export const MEDIA_KEY_PATTERN = /^[\w-]{22}\.(jpg|webp|mp4)$/;
+export const MEDIA_KEY_PATTERN = /^[\w-]{16}\.(jpg|webp|mp4)$/;
 
 export const createMediaKey = (filePath) =>
   `${randomBytes(KEY_RANDOM_BYTES).toString('base64url')}${path.extname(filePath)}`;

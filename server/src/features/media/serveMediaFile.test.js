@@ -55,6 +55,6 @@ test.each(['bytes=0-1,5-6', 'bytes=-', 'lines=1-2'])('ignores the range %s', asy
   expect(await fetchRange(range)).toMatchObject({ status: 200, bytes: file.bytes });
 });
 
-test.each([`${'a'.repeat(22)}.jpg`, '..%2Fa.jpg', '%00.jpg'])('returns 404 for %s', async (key) => {
+test.each([`${'a'.repeat(16)}.jpg`, '..%2Fa.jpg', '%00.jpg'])('returns 404 for %s', async (key) => {
   expect((await server.anonymousApi.get(`/media/${key}`)).status).toBe(404);
 });

@@ -53,13 +53,19 @@ export const processVideo = (videoProcessor, inputPath, outputDirectory) =>
     checkVideo(video);
 
     const filePath = path.join(outputDirectory, 'video.mp4');
-    await videoProcessor.remuxVideo(video, filePath);
+    const steps = [
+      createVideoThumbnail(videoProcessor, video, outputDirectory),
+      videoProcessor.remuxVideo(video, filePath),
+    ];
+    // If one step fails, the other must end before the caller deletes `outputDirectory`.
+    await Promise.allSettled(steps);
+    const [thumbnail] = await Promise.all(steps);
     return {
       filePath,
       width: video.width,
       height: video.height,
       durationSec: Math.max(1, Math.round(video.durationSec)),
       needsTranscoding: !isPortable(video),
-      ...(await createVideoThumbnail(videoProcessor, video, outputDirectory)),
+      ...thumbnail,
     };
   });
