@@ -57,7 +57,10 @@ export const profileShape = {
   school: z.string().nullable(),
 };
 
-/** `displayName` and `cityId` are null until onboarding is complete. */
+/**
+ * `displayName` and `cityId` are null until onboarding is complete. `approxLat` and `approxLng` are
+ * the centre of the stored grid cell, or null without one.
+ */
 export const meSchema = z
   .object({
     ...userSummarySchema.shape,
@@ -70,6 +73,8 @@ export const meSchema = z
     language: z.enum(LANGUAGES),
     chineseScript: z.enum(CHINESE_SCRIPTS),
     visibleInPeople: z.boolean(),
+    approxLat: z.number().nullable(),
+    approxLng: z.number().nullable(),
     role: z.enum(ROLES),
     status: z.enum(USER_STATUSES),
     pushToken: z.string().nullable(),

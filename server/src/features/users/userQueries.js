@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 
 import { definePreparedQuery } from '../../db/preparedQuery.js';
 import { cities } from '../../db/tables/cities.js';
@@ -22,6 +22,7 @@ export const selectMe = definePreparedQuery('select_me', (db) =>
       industry: users.industry,
       school: users.school,
       visibleInPeople: users.visibleInPeople,
+      cellId: users.cellId,
       role: users.role,
       status: users.status,
       pushToken: users.pushToken,
@@ -37,6 +38,10 @@ export const updateUser = (db, userId, changes) =>
 
 export const lockUser = async (db, userId) =>
   (await db.select().from(users).where(eq(users.id, userId)).for('no key update'))[0];
+
+/** Locks in id order, so that two transactions on the same users cannot deadlock. */
+export const lockUsers = (db, userIds) =>
+  db.select().from(users).where(inArray(users.id, userIds)).orderBy(users.id).for('no key update');
 
 export const findUser = async (db, userId) =>
   (await db.select().from(users).where(eq(users.id, userId)))[0];

@@ -1,6 +1,7 @@
+import { positionSchema } from '@guzhi/contract/people';
 import { meSchema, updateMeSchema } from '@guzhi/contract/users';
 
-import { getMe, updateMe } from './userService.js';
+import { getMe, updateLocation, updateMe } from './userService.js';
 
 export const userRoutes = [
   {
@@ -19,5 +20,13 @@ export const userRoutes = [
     body: updateMeSchema,
     response: meSchema,
     handle: (context, { viewer, body }) => updateMe(context, viewer, body),
+  },
+  {
+    method: 'put',
+    path: '/me/location',
+    summary: 'Store the grid cell of a position, for a member who opted in to People',
+    body: positionSchema,
+    response: meSchema,
+    handle: (context, { viewer, body }) => updateLocation(context, viewer, body),
   },
 ];

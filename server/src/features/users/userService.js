@@ -1,8 +1,13 @@
+import { computeDistanceM } from '@guzhi/contract/distance';
+import { CITY_CENTER_CELL_ID, MAX_CITY_DISTANCE_M } from '@guzhi/contract/people';
+
 import { runTransaction } from '../../db/transaction.js';
-import { createSuspendedError } from '../../http/ApiError.js';
-import { requireCity } from '../cities/cityQueries.js';
+import { ApiError, createSuspendedError } from '../../http/ApiError.js';
+import { findCity, requireCity } from '../cities/cityQueries.js';
 import { attachImage } from '../media/mediaAttachments.js';
 import { buildMediaUrl } from '../media/mediaViews.js';
+import { getCellCenter, getCellId } from './locationGrid.js';
+import { getSchoolKey } from './schoolKey.js';
 import { lockUser, selectMe, updateUser } from './userQueries.js';
 
 const FIELDS_ALLOWED_WHILE_SUSPENDED = ['language', 'chineseScript', 'pushToken'];
@@ -11,11 +16,23 @@ const isAllowedWhileSuspended = ([field, value]) =>
   FIELDS_ALLOWED_WHILE_SUSPENDED.includes(field) || (field === 'visibleInPeople' && !value);
 
 export const getMe = async ({ db, config }, userId) => {
-  const [{ avatar, ...user }] = await selectMe(db, { userId });
+  const [{ avatar, cellId, ...user }] = await selectMe(db, { userId });
+  const cellCenter = getCellCenter(cellId);
   return {
     ...user,
     avatarId: avatar?.id ?? null,
     avatarUrl: buildMediaUrl(config, avatar?.thumbKey),
+    approxLat: cellCenter?.lat ?? null,
+    approxLng: cellCenter?.lng ?? null,
+  };
+};
+
+const getDerivedColumns = (user, changes) => {
+  const { school, cityId, visibleInPeople } = { ...user, ...changes };
+  const isCellKept = visibleInPeople && cityId === user.cityId;
+  return {
+    schoolKey: school && getSchoolKey(school),
+    cellId: isCellKept ? user.cellId : CITY_CENTER_CELL_ID,
   };
 };
 
@@ -25,10 +42,24 @@ export const updateMe = async (context, viewer, input) => {
   }
   const { avatarId, ...changes } = input;
   await runTransaction(context, async (tx) => {
-    await lockUser(tx.db, viewer.id);
+    const user = await lockUser(tx.db, viewer.id);
     await attachImage(tx, viewer, { type: 'user', id: viewer.id }, avatarId);
     if (changes.cityId) await requireCity(tx.db, changes.cityId);
-    if (Object.keys(changes).length > 0) await updateUser(tx.db, viewer.id, changes);
+    await updateUser(tx.db, viewer.id, { ...changes, ...getDerivedColumns(user, changes) });
+  });
+  return getMe(context, viewer.id);
+};
+
+export const updateLocation = async (context, viewer, position) => {
+  const cellId = getCellId(position);
+  await runTransaction(context, async (tx) => {
+    const user = await lockUser(tx.db, viewer.id);
+    if (!user.visibleInPeople) throw new ApiError('not_in_people', 'visibleInPeople must be true');
+
+    // Measured from the cell, so that the outcome reveals nothing about the position within it.
+    const distanceM = computeDistanceM(getCellCenter(cellId), await findCity(tx.db, user.cityId));
+    const isNearCity = distanceM <= MAX_CITY_DISTANCE_M;
+    await updateUser(tx.db, viewer.id, { cellId: isNearCity ? cellId : CITY_CENTER_CELL_ID });
   });
   return getMe(context, viewer.id);
 };
