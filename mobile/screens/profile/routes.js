@@ -1,1 +1,4 @@
-export default {};
+import EditProfileScreen from './EditProfileScreen';
+import ProfileScreen from './ProfileScreen';
+
+export default { Profile: ProfileScreen, EditProfile: EditProfileScreen };

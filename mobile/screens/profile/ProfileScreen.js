@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+
+import ContentMenu from '../../components/ContentMenu';
+import ContentNotices from '../../components/ContentNotices';
+import IconButton from '../../components/IconButton';
+import QueryView from '../../components/QueryView';
+import Screen from '../../components/Screen';
+import { useContactUpdates } from '../contacts/hooks/useContacts';
+import OwnProfileRows from './components/OwnProfileRows';
+import ProfileActivity from './components/ProfileActivity';
+import ProfileContact from './components/ProfileContact';
+import ProfileHeader from './components/ProfileHeader';
+import { useProfile } from './hooks/useProfile';
+
+const ProfileScreen = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const { id, placeholder } = route.params;
+  const { query, isOwn } = useProfile(id, placeholder);
+  useContactUpdates();
+
+  const headerRight = isOwn ? (
+    <IconButton
+      icon="settings-outline"
+      label={t('profile.settings')}
+      onPress={() => navigation.navigate('Settings')}
+    />
+  ) : (
+    query.data && (
+      <ContentMenu
+        target={{ type: 'user', id, authorId: id, authorName: query.data.displayName }}
+      />
+    )
+  );
+
+  return (
+    <Screen title={t(isOwn ? 'profile.ownTitle' : 'profile.title')} headerRight={headerRight}>
+      <QueryView query={query}>
+        {(profile) => (
+          <ProfileActivity userId={id} isOwn={isOwn}>
+            <ProfileHeader profile={profile} />
+            <ContentNotices content={profile} />
+            {isOwn ? <OwnProfileRows /> : <ProfileContact profile={profile} />}
+          </ProfileActivity>
+        )}
+      </QueryView>
+    </Screen>
+  );
+};
+
+export default ProfileScreen;
