@@ -2,23 +2,31 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../constants/theme';
+import { useOpenProfile } from '../hooks/useOpenProfile';
 import { formatRelativeTime } from '../utils/dates';
 import { getDisplayName } from '../utils/users';
 import AppText from './AppText';
 import Avatar from './Avatar';
+import Touchable from './Touchable';
 
 const AVATAR_SIZES = { medium: 40, small: 32 };
 
 /** `badge` follows the name, `detail` follows the time, and `right` ends the row. */
 const AuthorRow = ({ author, createdAt, detail, size = 'medium', badge, right }) => {
   const { t } = useTranslation();
+  const openProfile = useOpenProfile();
   const caption = [createdAt && formatRelativeTime(createdAt, t), detail]
     .filter(Boolean)
     .join(' · ');
 
   return (
     <View style={styles.row}>
-      <View style={styles.author}>
+      <Touchable
+        role="link"
+        onPress={() => openProfile(author)}
+        disabled={!author.displayName}
+        style={styles.author}
+      >
         <Avatar user={author} size={AVATAR_SIZES[size]} />
         <View style={styles.shrinkable}>
           <View style={styles.nameRow}>
@@ -33,7 +41,7 @@ const AuthorRow = ({ author, createdAt, detail, size = 'medium', badge, right })
             </AppText>
           )}
         </View>
-      </View>
+      </Touchable>
       {right}
     </View>
   );
