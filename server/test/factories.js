@@ -11,8 +11,6 @@ import { createSession } from '../src/features/auth/sessionService.js';
 const UNLISTED_CITY_COLUMNS = {
   population: 0,
   popularityRank: 1_000_000,
-  nameKeys: [],
-  regionKeys: [],
   searchText: '',
 };
 
