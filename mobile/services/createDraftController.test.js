@@ -123,6 +123,15 @@ describe('submit', () => {
     expect(countDistinctKeys()).toBe(1);
   });
 
+  test('uses a new key after a retry returned 404', async () => {
+    await submitWithFailure(TIMEOUT_ERROR);
+    await submitWithFailure(new ApiError({ code: 'not_found', status: 404 }));
+
+    await controller.submit(requests);
+
+    expect(countDistinctKeys()).toBe(2);
+  });
+
   test('sends one key for two concurrent calls', async () => {
     await Promise.all([controller.submit(requests), controller.submit(requests)]);
 

@@ -19,7 +19,9 @@ export const createIdempotently = async ({ pendingKey, savePendingKey, create, u
     await savePendingKey(null);
     return resource;
   } catch (error) {
-    if (!isRetry && isClientError(error)) await savePendingKey(null);
+    // A 404 on a retry means that the first resource was deleted, so its key can never succeed.
+    const shouldDiscardKey = isRetry ? error.status === 404 : isClientError(error);
+    if (shouldDiscardKey) await savePendingKey(null);
     throw error;
   }
 };

@@ -20,7 +20,7 @@ export const signIn = async () => {
 export const fillRequiredProfile = async ({ displayName, cityName }) => {
   await typeText('Display name', displayName);
   await pressButton('City, Choose your city');
-  fireEvent.changeText(await screen.findByPlaceholderText(/^Search in English/), cityName);
+  fireEvent.changeText(await screen.findByPlaceholderText('City name or pinyin'), cityName);
   const [cityRow] = await screen.findAllByRole('button', { name: new RegExp(`^${cityName},`) });
   fireEvent.press(cityRow);
   await screen.findByRole('button', { name: `City, ${cityName}` });

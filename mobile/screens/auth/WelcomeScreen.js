@@ -34,7 +34,7 @@ const WelcomeScreen = () => (
 );
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, padding: spacing.md },
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.md },
   languageToggle: { alignSelf: 'flex-end' },
   main: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl, paddingBottom: spacing.lg },
   signIn: { gap: spacing.md },

@@ -120,12 +120,13 @@ describe('code step', () => {
     expect(await screen.findByText('That code is wrong or has expired.')).toBeOnTheScreen();
   });
 
-  test('disables the resend button during the countdown', async () => {
+  test('shows a countdown instead of the resend button', async () => {
     await renderWelcome();
 
     await requestCode(EMAIL);
 
-    expect(await screen.findByRole('button', { name: /^Resend in \d+s$/ })).toBeDisabled();
+    expect(await screen.findByText(/^Resend in \d+s$/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Resend code' })).toBeNull();
   });
 
   test('resends the code after a minute', async () => {

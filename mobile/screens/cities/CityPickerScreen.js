@@ -34,11 +34,12 @@ const CityPickerScreen = () => {
   const listHeader = (
     <View style={styles.listHeader}>
       <Button
-        variant="secondary"
+        variant="ghost"
         icon="navigate"
         label={t('cities.useLocation')}
         isLoading={isLocating}
         onPress={() => requestPosition()}
+        style={styles.locationButton}
       />
       {failure && <Notice icon="location-outline" text={t(`cities.locationFailures.${failure}`)} />}
       <AppText variant="label" color="textSecondary" role="heading">
@@ -77,7 +78,8 @@ const CityPickerScreen = () => {
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
-  listHeader: { gap: spacing.md },
+  listHeader: { gap: spacing.sm },
+  locationButton: { justifyContent: 'flex-start', paddingHorizontal: 0 },
 });
 
 export default CityPickerScreen;

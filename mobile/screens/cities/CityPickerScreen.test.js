@@ -6,7 +6,7 @@ import { pressButton } from '../../test/sessionSteps';
 const VANCOUVER_ROW = 'Vancouver, British Columbia · Canada';
 
 const searchCities = (text) =>
-  fireEvent.changeText(screen.getByPlaceholderText(/^Search in English/), text);
+  fireEvent.changeText(screen.getByPlaceholderText('City name or pinyin'), text);
 
 test('marks the current city', async () => {
   await renderScreen('CityPicker');

@@ -61,7 +61,7 @@ test('saves the uploaded avatar', async () => {
   const { server, adapters } = await renderOnboarding();
   await fillRequiredProfile(REQUIRED_PROFILE);
   adapters.mediaPicker.pickImages.mockResolvedValue([buildPickedImage()]);
-  await pressButton(/^Add .*photo$/);
+  await pressButton('Add profile photo');
 
   await submitProfile();
 

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import TextField from '../../../components/TextField';
-import { typography } from '../../../constants/theme';
+import { spacing, typography } from '../../../constants/theme';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { getErrorMessage } from '../../../utils/errorMessages';
 import { useSignIn } from '../hooks/useSignIn';
@@ -77,7 +77,14 @@ const CodeForm = ({ sentCode, onResent, onChangeEmail }) => {
 
 const styles = StyleSheet.create({
   input: { fontSize: typography.title.fontSize, letterSpacing: 8, textAlign: 'center' },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginHorizontal: -spacing.md,
+    marginVertical: -spacing.sm,
+  },
 });
 
 export default CodeForm;

@@ -1,6 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
+import { spacing } from '../../../constants/theme';
 import { showErrorToast, showToast } from '../../../utils/toast';
 import { useCodeRequest } from '../hooks/useCodeRequest';
 import { useCountdown } from '../hooks/useCountdown';
@@ -16,16 +19,27 @@ const ResendButton = ({ sentCode: { email, resendAtMs }, onResent }) => {
       onError: (error) => showErrorToast(error),
     });
 
+  if (remainingSec > 0) {
+    return (
+      <AppText variant="small" color="textSecondary" style={styles.countdown}>
+        {t('auth.resendIn', { seconds: remainingSec })}
+      </AppText>
+    );
+  }
+
   return (
     <Button
       variant="ghost"
       size="small"
-      label={remainingSec > 0 ? t('auth.resendIn', { seconds: remainingSec }) : t('auth.resend')}
-      disabled={remainingSec > 0}
+      label={t('auth.resend')}
       isLoading={codeRequest.isPending}
       onPress={resendCode}
     />
   );
 };
+
+const styles = StyleSheet.create({
+  countdown: { paddingHorizontal: spacing.md, fontVariant: ['tabular-nums'] },
+});
 
 export default ResendButton;

@@ -12,7 +12,8 @@ const CityRow = ({ city, isSelected, isSaving, onSelect }) => {
   const { t } = useTranslation();
   const name = useLocalizedName()(city);
   const otherName = name === city.nameEn ? city.nameZh : city.nameEn;
-  const area = [city.region, t(`cities.countries.${city.countryCode}`)].filter(Boolean).join(' · ');
+  const country = t(`cities.countries.${city.countryCode}`, { defaultValue: city.countryCode });
+  const area = [city.region, country].filter(Boolean).join(' · ');
 
   return (
     <Touchable

@@ -37,7 +37,7 @@ const ShortcutRow = () => {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', paddingHorizontal: spacing.sm, paddingTop: spacing.xs },
-  shortcut: { flex: 1, alignItems: 'center', gap: spacing.sm },
+  shortcut: { flex: 1, alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.xs },
   circle: {
     width: SHORTCUT_SIZE,
     height: SHORTCUT_SIZE,

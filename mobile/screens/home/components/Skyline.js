@@ -24,7 +24,7 @@ const Skyline = () => (
 );
 
 const styles = StyleSheet.create({
-  skyline: { height: 88, flexDirection: 'row', alignItems: 'flex-end', gap: 2 },
+  skyline: { height: 88, flexDirection: 'row', alignItems: 'flex-end' },
   moon: {
     position: 'absolute',
     top: 0,
