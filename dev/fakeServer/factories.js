@@ -43,6 +43,8 @@ export const buildUser = (overrides) => ({
   industry: null,
   school: null,
   visibleInPeople: false,
+  approxLat: null,
+  approxLng: null,
   role: 'member',
   status: 'active',
   pushToken: null,

@@ -1,12 +1,12 @@
 import WelcomeScreen from '../screens/auth/WelcomeScreen';
 import CityPickerScreen from '../screens/cities/CityPickerScreen';
+import contactRoutes from '../screens/contacts/routes';
 import eventRoutes from '../screens/events/routes';
 import forumRoutes from '../screens/forum/routes';
 import magazineRoutes from '../screens/magazine/routes';
 import moderationRoutes from '../screens/moderation/routes';
 import notificationRoutes from '../screens/notifications/routes';
 import OnboardingScreen from '../screens/onboarding/OnboardingScreen';
-import peopleRoutes from '../screens/people/routes';
 import placeRoutes from '../screens/places/routes';
 import profileRoutes from '../screens/profile/routes';
 import safetyRoutes from '../screens/safety/routes';
@@ -26,12 +26,12 @@ export const ROUTES_BY_STAGE = {
   signedIn: {
     Tabs: TabNavigator,
     CityPicker: CityPickerScreen,
+    ...contactRoutes,
     ...eventRoutes,
     ...forumRoutes,
     ...magazineRoutes,
     ...moderationRoutes,
     ...notificationRoutes,
-    ...peopleRoutes,
     ...placeRoutes,
     ...profileRoutes,
     ...safetyRoutes,

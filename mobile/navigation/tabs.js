@@ -1,6 +1,7 @@
 import EventsScreen from '../screens/events/EventsScreen';
 import ForumScreen from '../screens/forum/ForumScreen';
 import HomeScreen from '../screens/home/HomeScreen';
+import PeopleScreen from '../screens/people/PeopleScreen';
 import PlacesScreen from '../screens/places/PlacesScreen';
 
 /** The tabs by route name, in display order. `icon` needs an `-outline` variant in Ionicons. */
@@ -14,4 +15,5 @@ export const TABS = {
     isRaised: true,
   },
   Events: { component: EventsScreen, icon: 'calendar', labelKey: 'events.title' },
+  People: { component: PeopleScreen, icon: 'people', labelKey: 'people.title' },
 };

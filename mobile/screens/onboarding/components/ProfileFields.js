@@ -10,6 +10,7 @@ import FormTextField from '../../../components/FormTextField';
 import ImageField from '../../../components/media/ImageField';
 import RowGroup from '../../../components/RowGroup';
 import SwitchRow from '../../../components/SwitchRow';
+import SchoolField from '../../people/components/SchoolField';
 import CityField from './CityField';
 
 /** The inputs of useProfileForm. */
@@ -52,13 +53,7 @@ const ProfileFields = ({ control, avatarUploads }) => {
         value={industry.value}
         onChange={industry.onChange}
       />
-      <FormTextField
-        control={control}
-        name="school"
-        label={t('onboarding.school')}
-        placeholder={t('onboarding.schoolPlaceholder')}
-        maxGraphemeCount={MAX_LENGTH.school}
-      />
+      <SchoolField control={control} />
       <RowGroup>
         <SwitchRow
           icon="people-outline"

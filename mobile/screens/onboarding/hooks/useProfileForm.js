@@ -6,6 +6,7 @@ import { useUpdateMe } from '../../../hooks/useUpdateMe';
 import { useUploads } from '../../../hooks/useUploads';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { getCurrentLocale } from '../../../locales/i18n';
+import { useShareLocation } from '../../people/hooks/useShareLocation';
 
 const getProfileValues = (user) => ({
   displayName: user.displayName ?? '',
@@ -25,12 +26,16 @@ export const useProfileForm = ({ onSaved } = {}) => {
     maxImageCount: 1,
   });
   const { mutateAsync: updateMe } = useUpdateMe();
+  const { mutate: shareLocation } = useShareLocation();
 
   const saveProfile = useMutation({
-    mutationFn: (profile) =>
-      avatarUploads.submit(([avatarId = null]) =>
+    mutationFn: async (profile) => {
+      const isOptIn = profile.visibleInPeople && !user.visibleInPeople;
+      await avatarUploads.submit(([avatarId = null]) =>
         updateMe({ ...profile, avatarId, ...getCurrentLocale() }),
-      ),
+      );
+      if (isOptIn) shareLocation({ isOptIn });
+    },
   });
 
   const submitForm = form.handleSubmit((profile) =>
