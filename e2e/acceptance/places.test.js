@@ -38,7 +38,7 @@ test('check 2: a place added by address shows its coordinates on the map and 0 r
   await pressButton('Add a place');
   await fillField('English name', 'Anacostia Tea House');
   await selectOption('Restaurant');
-  await fillField('Address', '1745 T Street Southeast, Washington, DC 20020');
+  await fillField('Address', '1745 T Street Southeast');
   await pressButton('Add place');
 
   await screen.findByRole('heading', { name: 'Anacostia Tea House' });
