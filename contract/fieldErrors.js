@@ -7,6 +7,7 @@ export const FIELD_ERROR_CODES = [
   'too_small',
   'too_big',
   'too_many',
+  'too_many_images',
   'invalid_characters',
   'invalid_email',
   'invalid_code_format',

@@ -42,6 +42,7 @@ export const useUploads = ({ draftItems, media, maxImageCount = MAX_IMAGE_COUNT 
     removeItem: queue.removeItem,
     retry: queue.retry,
     submit: queue.submit,
+    replaceMedia: (nextMedia) => queue.replaceItems(nextMedia.map(createAttachedItem)),
     clear: () => queue.replaceItems(savedItems),
   };
 };

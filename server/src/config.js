@@ -10,8 +10,22 @@ const createIntegerSchema = (min, max) => {
   return z.coerce.number({ error }).int({ error }).min(min, { error }).max(max, { error });
 };
 
+const splitList = (text) => text.trim().split(/[\s,]+/);
+
+const fingerprintListSchema = z
+  .string()
+  .toUpperCase()
+  .transform(splitList)
+  .refine(
+    (fingerprints) => fingerprints.every((text) => /^[\dA-F]{2}(:[\dA-F]{2}){31}$/.test(text)),
+    'must list SHA-256 fingerprints, each as 32 hexadecimal pairs joined by colons',
+  );
+
 // Each group configures one optional service, and is set entirely or not at all.
-const VARIABLE_GROUPS = [['APPLE_CLIENT_ID', 'APPLE_TEAM_ID', 'APPLE_KEY_ID', 'APPLE_PRIVATE_KEY']];
+const VARIABLE_GROUPS = [
+  ['APPLE_CLIENT_ID', 'APPLE_TEAM_ID', 'APPLE_KEY_ID', 'APPLE_PRIVATE_KEY'],
+  ['ANDROID_PACKAGE_NAME', 'ANDROID_CERTIFICATE_FINGERPRINTS'],
+];
 
 const checkVariableGroups = (env, refinementContext) => {
   for (const group of VARIABLE_GROUPS) {
@@ -33,6 +47,9 @@ const environmentSchema = z
     MAIL_FROM: requiredText.includes('@', 'must contain an e-mail address'),
     SUPPORT_EMAIL: requiredText.regex(/^[^\s@]+@[^\s@]+$/, 'must be an e-mail address'),
     MEDIA_DIRECTORY: requiredText,
+    APP_STORE_URL: createUrlSchema(/^https$/, 'https://apps.apple.com/app/id1').optional(),
+    PLAY_STORE_URL: createUrlSchema(/^https$/, 'https://play.google.com/store/apps').optional(),
+    ANDROID_CERTIFICATE_FINGERPRINTS: fingerprintListSchema.optional(),
     TRUSTED_PROXY_COUNT: createIntegerSchema(0, 10).default(0),
     JOB_CONCURRENCY: createIntegerSchema(0, 50).default(4),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
@@ -67,12 +84,18 @@ export const readConfig = (rawEnv) => {
     trustedProxyCount: env.TRUSTED_PROXY_COUNT,
     jobConcurrency: env.JOB_CONCURRENCY,
     logLevel: env.LOG_LEVEL,
+    appStoreUrl: env.APP_STORE_URL,
+    playStoreUrl: env.PLAY_STORE_URL,
+    android: env.ANDROID_PACKAGE_NAME && {
+      packageName: env.ANDROID_PACKAGE_NAME,
+      certificateFingerprints: env.ANDROID_CERTIFICATE_FINGERPRINTS,
+    },
     apple: env.APPLE_CLIENT_ID && {
       clientId: env.APPLE_CLIENT_ID,
       teamId: env.APPLE_TEAM_ID,
       keyId: env.APPLE_KEY_ID,
       privateKey: env.APPLE_PRIVATE_KEY.replaceAll('\\n', '\n'),
     },
-    google: env.GOOGLE_CLIENT_IDS && { clientIds: env.GOOGLE_CLIENT_IDS.trim().split(/[\s,]+/) },
+    google: env.GOOGLE_CLIENT_IDS && { clientIds: splitList(env.GOOGLE_CLIENT_IDS) },
   };
 };

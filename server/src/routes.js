@@ -1,3 +1,4 @@
+import { articleRoutes } from './features/articles/articleRoutes.js';
 import { authRoutes } from './features/auth/authRoutes.js';
 import { eventRoutes } from './features/events/eventRoutes.js';
 import { cityRoutes } from './features/cities/cityRoutes.js';
@@ -12,6 +13,7 @@ import { placeRoutes } from './features/places/placeRoutes.js';
 import { reviewRoutes } from './features/places/reviewRoutes.js';
 import { postRoutes } from './features/posts/postRoutes.js';
 import { replyRoutes } from './features/posts/replyRoutes.js';
+import { shareRoutes } from './features/share/shareRoutes.js';
 import { userRoutes } from './features/users/userRoutes.js';
 
 export const ROUTES = [
@@ -30,4 +32,6 @@ export const ROUTES = [
   ...notificationRoutes,
   ...peopleRoutes,
   ...contactRoutes,
+  ...articleRoutes,
+  ...shareRoutes,
 ];

@@ -24,6 +24,7 @@ export default [
     path: '/cities/:id/home',
     response: homeSchema,
     handle: ({ params, records }) => ({
+      article: records.articles.find(({ status }) => status === 'published') ?? null,
       events: filterByCity(records.events, params.id),
       posts: filterByCity(records.posts, params.id),
       topPlaces: filterByCity(records.places, params.id),

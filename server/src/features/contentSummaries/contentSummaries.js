@@ -2,10 +2,11 @@ import { truncateText } from '@guzhi/contract/text';
 import { and, eq, sql } from 'drizzle-orm';
 
 import { definePreparedQuery } from '../../db/preparedQuery.js';
+import { articles } from '../../db/tables/articles.js';
 import { events } from '../../db/tables/events.js';
 import { places } from '../../db/tables/places.js';
 import { posts } from '../../db/tables/posts.js';
-import { pickLocalizedText } from '../../text/localization.js';
+import { pickLocalizedField } from '../../text/localization.js';
 import { buildMediaUrl, selectThumbKey } from '../media/mediaViews.js';
 import { selectPlaceCoverTargetId } from '../media/placePhotos.js';
 import { buildVisibilityFilter, VIEWER_PLACEHOLDER } from '../visibility/visibilityFilter.js';
@@ -28,13 +29,23 @@ const SOURCES = {
       nameEn: places.nameEn,
       thumbKey: selectThumbKey(selectPlaceCoverTargetId(VIEWER_PLACEHOLDER)),
     },
-    formatTitle: (row, viewer) => pickLocalizedText(viewer, row.nameZh, row.nameEn),
+    formatTitle: (row, viewer) => pickLocalizedField(viewer, row, 'name'),
   },
   event: {
     table: events,
     isListed: eq(events.isHidden, false),
     fields: { title: events.title },
     formatTitle: (row) => row.title,
+  },
+  article: {
+    table: articles,
+    isListed: eq(articles.status, 'published'),
+    fields: {
+      titleZh: articles.titleZh,
+      titleZhHant: articles.titleZhHant,
+      titleEn: articles.titleEn,
+    },
+    formatTitle: (row, viewer) => pickLocalizedField(viewer, row, 'title'),
   },
 };
 

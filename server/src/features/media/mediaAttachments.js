@@ -1,3 +1,4 @@
+import { MAX_ARTICLE_MEDIA_COUNT } from '@guzhi/contract/articles';
 import { MAX_IMAGE_COUNT } from '@guzhi/contract/limits';
 
 import { runTransaction } from '../../db/transaction.js';
@@ -12,7 +13,14 @@ import {
 } from './mediaQueries.js';
 
 const UPLOAD_TTL_MS = DAY_MS;
-const GALLERY_TARGET_TYPES = ['post', 'review', 'place'];
+const MAX_MEDIA_COUNTS = {
+  post: MAX_IMAGE_COUNT,
+  review: MAX_IMAGE_COUNT,
+  place: MAX_IMAGE_COUNT,
+  article: MAX_ARTICLE_MEDIA_COUNT,
+  event: 1,
+  user: 1,
+};
 
 const getExpiryCutoff = (clock) => addMilliseconds(clock.now(), -UPLOAD_TTL_MS);
 
@@ -34,7 +42,7 @@ const checkSelection = (targetType, mediaIds, rows) => {
   if (hasVideo && (targetType !== 'post' || rows.length > 1)) {
     throw new ApiError('invalid_input', 'a video must be the only media of a post');
   }
-  const maxCount = GALLERY_TARGET_TYPES.includes(targetType) ? MAX_IMAGE_COUNT : 1;
+  const maxCount = MAX_MEDIA_COUNTS[targetType];
   if (rows.length > maxCount) {
     throw new ApiError('invalid_input', `image count (${rows.length}) must be <= ${maxCount}`);
   }

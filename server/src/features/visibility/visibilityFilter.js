@@ -1,5 +1,6 @@
 import { and, eq, or, sql } from 'drizzle-orm';
 
+import { articles } from '../../db/tables/articles.js';
 import { blocks } from '../../db/tables/blocks.js';
 import { events, isRsvpActive, rsvps } from '../../db/tables/events.js';
 import { places, reviews } from '../../db/tables/places.js';
@@ -8,6 +9,9 @@ import { users } from '../../db/tables/users.js';
 
 /** Pass this as `viewer` in a prepared query, and give `viewerId` when running it. */
 export const VIEWER_PLACEHOLDER = { id: sql.placeholder('viewerId') };
+
+/** The visitor of a public page. No user has the nil UUID, so it owns and blocks nothing. */
+export const ANONYMOUS_VIEWER = { id: '00000000-0000-0000-0000-000000000000' };
 
 export const selectBlockedUserIds = (viewer) => sql`(
   select ${blocks.blockedId} from ${blocks} where ${eq(blocks.blockerId, viewer.id)}
@@ -51,7 +55,13 @@ const buildEventFilter = (viewer) => {
   );
 };
 
+const buildArticleFilter = (viewer) => {
+  const isEditor = and(eq(users.id, viewer.id), sql`${users.role} = 'editor'`);
+  return sql`(${articles.status} = 'published' or exists (select from ${users} where ${isEditor}))`;
+};
+
 const FILTER_BUILDERS = new Map([
+  [articles, buildArticleFilter],
   [posts, buildAuthoredFilter],
   [replies, buildAuthoredFilter],
   [places, buildPlaceFilter],
