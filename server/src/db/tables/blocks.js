@@ -10,6 +10,7 @@ export const blocks = pgTable(
   (table) => [
     primaryKey({ columns: [table.blockerId, table.blockedId] }),
     index('blocks_blocked_index').on(table.blockedId, table.blockerId),
+    index('blocks_list_index').on(table.blockerId, table.createdAt, table.blockedId),
     check('blocks_distinct_users_check', ne(table.blockerId, table.blockedId)),
   ],
 );
