@@ -13,7 +13,9 @@ const wasLoadInterrupted = async (db) => {
 /** Runs `loadContent` unless the database has users. An interrupted load is deleted and repeated. */
 export const loadOnce = async (db, loadContent) => {
   if (await wasLoadInterrupted(db)) {
-    await db.execute(sql`truncate users, tags, rate_limits cascade`);
+    await db.execute(
+      sql`truncate users, people_cells, people_interests, people_schools, tags, rate_limits cascade`,
+    );
   }
   if ((await db.$count(users)) > 0) return;
 
