@@ -193,6 +193,74 @@ CREATE TABLE "media" (
 	CONSTRAINT "media_target_type_check" CHECK ("media"."target_type" in ('post', 'review', 'place', 'event', 'article', 'user'))
 );
 --> statement-breakpoint
+CREATE TABLE "appeals" (
+	"action_id" uuid PRIMARY KEY NOT NULL,
+	"target_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"state" text DEFAULT 'open' NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "appeals_state_check" CHECK ("appeals"."state" in ('open', 'accepted', 'rejected'))
+);
+--> statement-breakpoint
+CREATE TABLE "moderation_actions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"target_type" text NOT NULL,
+	"target_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"moderator_id" uuid,
+	"action" text NOT NULL,
+	"reason" text,
+	"note" text,
+	"includes_all_content" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "moderation_actions_action_check" CHECK ("moderation_actions"."action" in ('dismiss', 'restore', 'unsuspend', 'reject_appeal', 'hide', 'suspend', 'auto_hide'))
+);
+--> statement-breakpoint
+CREATE TABLE "moderation_cases" (
+	"target_id" uuid PRIMARY KEY NOT NULL,
+	"target_type" text NOT NULL,
+	"author_id" uuid NOT NULL,
+	"has_open_reports" boolean DEFAULT false NOT NULL,
+	"has_open_appeal" boolean DEFAULT false NOT NULL,
+	"scam_phrases" text[] DEFAULT '{}' NOT NULL,
+	"is_open" boolean GENERATED ALWAYS AS (has_open_reports or has_open_appeal or cardinality(scam_phrases) > 0) STORED,
+	"opened_at" timestamp (3) with time zone,
+	"hidden_by" text,
+	"hide_action_id" uuid,
+	"queue_rank" integer GENERATED ALWAYS AS (case when hidden_by is null then 1 else 0 end) STORED,
+	"version" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "moderation_cases_target_type_check" CHECK ("moderation_cases"."target_type" in ('post', 'reply', 'review', 'user', 'place', 'event')),
+	CONSTRAINT "moderation_cases_hidden_by_check" CHECK ("moderation_cases"."hidden_by" in ('reports', 'moderator')),
+	CONSTRAINT "moderation_cases_hide_action_check" CHECK (("moderation_cases"."hidden_by" is null) = ("moderation_cases"."hide_action_id" is null))
+);
+--> statement-breakpoint
+CREATE TABLE "report_media" (
+	"report_id" uuid NOT NULL,
+	"media_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	CONSTRAINT "report_media_report_id_media_id_pk" PRIMARY KEY("report_id","media_id")
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"reporter_id" uuid,
+	"target_type" text NOT NULL,
+	"target_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"note" text,
+	"state" text DEFAULT 'open' NOT NULL,
+	"snapshot" jsonb,
+	"counts_toward_hiding" boolean NOT NULL,
+	"approved_content_hash" text,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "reports_reason_check" CHECK ("reports"."reason" in ('scam', 'spam', 'harassment', 'inappropriate', 'other')),
+	CONSTRAINT "reports_state_check" CHECK ("reports"."state" in ('open', 'dismissed', 'actioned'))
+);
+--> statement-breakpoint
+CREATE TABLE "suspended_identities" (
+	"hmac" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -202,6 +270,7 @@ CREATE TABLE "notifications" (
 	"actor_id" uuid,
 	"reply_id" uuid,
 	"announcement_id" uuid,
+	"moderation_action_id" uuid,
 	"is_mail_pending" boolean NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"read_at" timestamp (3) with time zone
@@ -389,10 +458,21 @@ ALTER TABLE "rsvps" ADD CONSTRAINT "rsvps_event_id_events_id_fk" FOREIGN KEY ("e
 ALTER TABLE "rsvps" ADD CONSTRAINT "rsvps_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "appeals" ADD CONSTRAINT "appeals_action_id_moderation_actions_id_fk" FOREIGN KEY ("action_id") REFERENCES "public"."moderation_actions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "appeals" ADD CONSTRAINT "appeals_target_id_moderation_cases_target_id_fk" FOREIGN KEY ("target_id") REFERENCES "public"."moderation_cases"("target_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moderation_actions" ADD CONSTRAINT "moderation_actions_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moderation_actions" ADD CONSTRAINT "moderation_actions_moderator_id_users_id_fk" FOREIGN KEY ("moderator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moderation_cases" ADD CONSTRAINT "moderation_cases_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moderation_cases" ADD CONSTRAINT "moderation_cases_hide_action_id_moderation_actions_id_fk" FOREIGN KEY ("hide_action_id") REFERENCES "public"."moderation_actions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report_media" ADD CONSTRAINT "report_media_report_id_reports_id_fk" FOREIGN KEY ("report_id") REFERENCES "public"."reports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report_media" ADD CONSTRAINT "report_media_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_target_id_moderation_cases_target_id_fk" FOREIGN KEY ("target_id") REFERENCES "public"."moderation_cases"("target_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_reply_id_replies_id_fk" FOREIGN KEY ("reply_id") REFERENCES "public"."replies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_announcement_id_event_announcements_id_fk" FOREIGN KEY ("announcement_id") REFERENCES "public"."event_announcements"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_moderation_action_id_moderation_actions_id_fk" FOREIGN KEY ("moderation_action_id") REFERENCES "public"."moderation_actions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "places" ADD CONSTRAINT "places_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "places" ADD CONSTRAINT "places_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_place_id_places_id_fk" FOREIGN KEY ("place_id") REFERENCES "public"."places"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -414,6 +494,7 @@ CREATE INDEX "articles_desk_index" ON "articles" USING btree ("status","updated_
 CREATE INDEX "identities_user_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
+CREATE INDEX "blocks_list_index" ON "blocks" USING btree ("blocker_id","created_at","blocked_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "contacts_pair_index" ON "contacts" USING btree (least("sender_id", "recipient_id"),greatest("sender_id", "recipient_id"));--> statement-breakpoint
 CREATE INDEX "contacts_sender_index" ON "contacts" USING btree ("sender_id","state","updated_at","id");--> statement-breakpoint
 CREATE INDEX "contacts_recipient_index" ON "contacts" USING btree ("recipient_id","state","updated_at","id");--> statement-breakpoint
@@ -424,6 +505,16 @@ CREATE INDEX "rsvps_event_index" ON "rsvps" USING btree ("event_id","state","seq
 CREATE INDEX "media_target_index" ON "media" USING btree ("target_id","position");--> statement-breakpoint
 CREATE INDEX "media_uploader_index" ON "media" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "media_unattached_index" ON "media" USING btree ("created_at") WHERE "media"."target_id" is null;--> statement-breakpoint
+CREATE INDEX "appeals_target_index" ON "appeals" USING btree ("target_id");--> statement-breakpoint
+CREATE INDEX "moderation_actions_log_index" ON "moderation_actions" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "moderation_actions_author_index" ON "moderation_actions" USING btree ("author_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "moderation_cases_queue_index" ON "moderation_cases" USING btree ("queue_rank","opened_at","target_id") WHERE "moderation_cases"."is_open";--> statement-breakpoint
+CREATE INDEX "moderation_cases_author_index" ON "moderation_cases" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "moderation_cases_hide_action_index" ON "moderation_cases" USING btree ("hide_action_id");--> statement-breakpoint
+CREATE INDEX "report_media_media_index" ON "report_media" USING btree ("media_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "reports_open_index" ON "reports" USING btree ("target_id","reporter_id") WHERE "reports"."state" = 'open';--> statement-breakpoint
+CREATE INDEX "reports_target_index" ON "reports" USING btree ("target_id");--> statement-breakpoint
+CREATE INDEX "reports_reporter_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "notifications_announcement_index" ON "notifications" USING btree ("announcement_id") WHERE "notifications"."announcement_id" is not null;--> statement-breakpoint

@@ -3,6 +3,7 @@ import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { defineCreatedAt, defineId, defineTimestamp } from '../columns.js';
 import { eventAnnouncements } from './events.js';
+import { moderationActions } from './moderation.js';
 import { replies } from './posts.js';
 import { defineUserId, users } from './users.js';
 
@@ -18,6 +19,7 @@ export const notifications = pgTable(
     actorId: uuid().references(() => users.id),
     replyId: uuid().references(() => replies.id),
     announcementId: uuid().references(() => eventAnnouncements.id, { onDelete: 'cascade' }),
+    moderationActionId: uuid().references(() => moderationActions.id),
     isMailPending: boolean().notNull(),
     createdAt: defineCreatedAt(),
     readAt: defineTimestamp(),
