@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { createPageSchema, idSchema, timestampSchema } from './common.js';
 import { MAX_PAGE_SIZE } from './limits.js';
+import { decisionReasonSchema } from './moderation.js';
 import { userSummarySchema } from './users.js';
 
 /** The kind of each notification type. A user has one switch for each kind and channel. */
@@ -15,6 +16,13 @@ export const NOTIFICATION_KIND_BY_TYPE = {
   event_reminder: 'reminders',
   contact_requested: 'contacts',
   contact_accepted: 'contacts',
+  content_under_review: 'moderation',
+  content_hidden: 'moderation',
+  content_restored: 'moderation',
+  account_suspended: 'moderation',
+  account_unsuspended: 'moderation',
+  appeal_rejected: 'moderation',
+  content_auto_hidden: 'moderation',
 };
 
 export const NOTIFICATION_KINDS = [...new Set(Object.values(NOTIFICATION_KIND_BY_TYPE))];
@@ -34,7 +42,8 @@ export const updateNotificationSettingsSchema = z.partialRecord(
 
 /**
  * `title` and `imageUrl` describe the target, and are null when it is unavailable. `text` is an
- * excerpt of the reply or announcement. The socket's `notification:created` adds `isPushEnabled`.
+ * excerpt of the reply, announcement or moderator's note, and `reason` is that of a hide or a
+ * suspension. The socket's `notification:created` adds `isPushEnabled`.
  */
 export const notificationSchema = z
   .object({
@@ -46,6 +55,7 @@ export const notificationSchema = z
     imageUrl: z.string().nullable(),
     actor: userSummarySchema.nullable(),
     text: z.string().nullable(),
+    reason: decisionReasonSchema.nullish(),
     isRead: z.boolean(),
     createdAt: timestampSchema,
   })

@@ -1,5 +1,6 @@
 import { articleRoutes } from './features/articles/articleRoutes.js';
 import { authRoutes } from './features/auth/authRoutes.js';
+import { blockRoutes } from './features/blocks/blockRoutes.js';
 import { eventRoutes } from './features/events/eventRoutes.js';
 import { cityRoutes } from './features/cities/cityRoutes.js';
 import { contactRoutes } from './features/contacts/contactRoutes.js';
@@ -7,6 +8,7 @@ import { geocodingRoutes } from './features/geocoding/geocodingRoutes.js';
 import { healthRoutes } from './features/health/healthRoutes.js';
 import { homeRoutes } from './features/home/homeRoutes.js';
 import { mediaRoutes } from './features/media/mediaRoutes.js';
+import { moderationRoutes } from './features/moderation/moderationRoutes.js';
 import { notificationRoutes } from './features/notifications/notificationRoutes.js';
 import { peopleRoutes } from './features/people/peopleRoutes.js';
 import { placeRoutes } from './features/places/placeRoutes.js';
@@ -32,6 +34,8 @@ export const ROUTES = [
   ...notificationRoutes,
   ...peopleRoutes,
   ...contactRoutes,
+  ...blockRoutes,
+  ...moderationRoutes,
   ...articleRoutes,
   ...shareRoutes,
 ];

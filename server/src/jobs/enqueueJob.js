@@ -18,3 +18,6 @@ export const enqueueJob = (db, taskName, payload, options = {}) => {
       max_attempts => ${maxAttempts}
     )`);
 };
+
+export const removeJob = (db, jobKey) =>
+  db.execute(sql`select graphile_worker.remove_job(${jobKey})`);

@@ -3,6 +3,8 @@ import { sendEventReminder } from '../features/events/eventReminders.js';
 import { deleteExpiredUploads } from '../features/media/mediaAttachments.js';
 import { deleteMediaFiles } from '../features/media/mediaFiles.js';
 import { transcodeVideo } from '../features/media/transcodeService.js';
+import { FOLLOW_UP_TASKS } from '../features/moderation/actionService.js';
+import { deleteExpiredReportMedia } from '../features/moderation/reportService.js';
 import {
   sendNotificationMail,
   sendReplyDigest,
@@ -11,8 +13,10 @@ import { deleteExpiredRateLimits } from '../features/rateLimits/rateLimitService
 
 /** Each task is `(context, payload) => Promise`. A task that throws is retried with backoff. */
 export const TASKS = {
+  ...FOLLOW_UP_TASKS,
   deleteExpiredCredentials,
   deleteExpiredRateLimits,
+  deleteExpiredReportMedia,
   deleteExpiredUploads,
   deleteMediaFiles,
   transcodeVideo,
@@ -24,6 +28,7 @@ export const TASKS = {
 /** In UTC. */
 export const CRONTAB = `
 10 * * * * deleteExpiredRateLimits
+12 * * * * deleteExpiredReportMedia
 15 * * * * deleteExpiredUploads
 20 4 * * * deleteExpiredCredentials
 `;

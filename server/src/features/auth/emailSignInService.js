@@ -15,6 +15,7 @@ import { computeHmac } from './secrets.js';
 import { createSession } from './sessionService.js';
 import { deleteCode, recordAttempt, replaceCode } from './signInCodeQueries.js';
 import { buildSignInMail } from './signInMail.js';
+import { inheritSuspension } from './suspendedIdentities.js';
 
 const generateCode = () =>
   String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
@@ -75,7 +76,9 @@ export const signInWithCode = async (context, { email, code }) => {
     await deleteCode(tx.db, emailHmac);
     const { language, chineseScript } = storedCode;
     const newUser = { authId: `email:${email}`, email, language, chineseScript };
-    return createSession(tx, await findOrInsertUser(tx.db, newUser));
+    const userId = await findOrInsertUser(tx.db, newUser);
+    await inheritSuspension(tx, userId, email);
+    return createSession(tx, userId);
   });
   if (!session) throw new ApiError('invalid_code', 'code is wrong, expired or already used');
   return session;

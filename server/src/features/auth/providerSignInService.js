@@ -5,6 +5,7 @@ import { runTransaction } from '../../db/transaction.js';
 import { ApiError } from '../../http/ApiError.js';
 import { findOrInsertUser, lockIdentity, upsertIdentity } from './accountQueries.js';
 import { createSession } from './sessionService.js';
+import { inheritSuspension } from './suspendedIdentities.js';
 
 /** `provider` is `apple` or `google`. A verified e-mail address links to its existing account. */
 export const signInWithProvider = async (context, provider, input) => {
@@ -25,6 +26,7 @@ export const signInWithProvider = async (context, provider, input) => {
     const identity = await lockIdentity(tx.db, { provider, subject });
     const userId = identity?.userId ?? (await findOrInsertUser(tx.db, newUser));
     await upsertIdentity(tx.db, { provider, subject, userId, refreshToken });
+    await inheritSuspension(tx, userId, newUser.email, [{ provider, subject }]);
     return createSession(tx, userId);
   });
 };

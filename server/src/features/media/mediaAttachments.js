@@ -3,11 +3,14 @@ import { MAX_IMAGE_COUNT } from '@guzhi/contract/limits';
 
 import { runTransaction } from '../../db/transaction.js';
 import { ApiError } from '../../http/ApiError.js';
+import { enqueueJob } from '../../jobs/enqueueJob.js';
 import { addMilliseconds, DAY_MS } from '../../time.js';
 import { enqueueFileDeletion } from './mediaFiles.js';
 import {
+  deleteReleasedRows,
   deleteTargetRows,
   deleteUnattachedRows,
+  detachTargetRows,
   lockAttachableMedia,
   setMediaTarget,
 } from './mediaQueries.js';
@@ -28,6 +31,14 @@ const getExpiryCutoff = (clock) => addMilliseconds(clock.now(), -UPLOAD_TTL_MS);
 const enqueueRowFileDeletion = async (db, deletedRows) => {
   const keys = deletedRows.flatMap((row) => [row.key, row.thumbKey, row.originalKey]);
   if (keys.length > 0) await enqueueFileDeletion(db, keys.filter(Boolean));
+};
+
+// A file that an open report holds is kept under new keys, which only moderators are given.
+const removeTargetMedia = async (db, target, retainedIds) => {
+  await enqueueRowFileDeletion(db, await deleteTargetRows(db, target, retainedIds));
+  const reportedRows = await detachTargetRows(db, target, retainedIds);
+  const mediaIds = reportedRows.map((row) => row.id);
+  if (mediaIds.length > 0) await enqueueJob(db, 'rotateMediaKeys', { mediaIds });
 };
 
 const checkSelection = (targetType, mediaIds, rows) => {
@@ -64,7 +75,7 @@ export const attachMedia = async (tx, viewer, target, mediaIds) => {
     checkSelection(target.type, mediaIds, rows);
     await setMediaTarget(tx.db, mediaIds, target);
   }
-  await enqueueRowFileDeletion(tx.db, await deleteTargetRows(tx.db, target, mediaIds));
+  await removeTargetMedia(tx.db, target, mediaIds);
 };
 
 /** `attachMedia` for an avatar or a cover. A null `mediaId` removes the image. */
@@ -72,8 +83,11 @@ export const attachImage = async (tx, viewer, target, mediaId) => {
   if (mediaId !== undefined) await attachMedia(tx, viewer, target, mediaId ? [mediaId] : []);
 };
 
-export const deleteTargetMedia = async (tx, target) =>
-  enqueueRowFileDeletion(tx.db, await deleteTargetRows(tx.db, target, []));
+export const deleteTargetMedia = (tx, target) => removeTargetMedia(tx.db, target, []);
+
+/** Deletes those of `mediaIds` that were kept only for a report. */
+export const deleteReleasedMedia = async (db, mediaIds) =>
+  enqueueRowFileDeletion(db, await deleteReleasedRows(db, mediaIds));
 
 export const deleteExpiredUploads = (context) =>
   runTransaction(context, async ({ db, clock }) =>

@@ -2,11 +2,9 @@ import { randomBytes } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { sql } from 'drizzle-orm';
-
 import { runTransaction } from '../../db/transaction.js';
 import { ApiError } from '../../http/ApiError.js';
-import { enqueueJob } from '../../jobs/enqueueJob.js';
+import { enqueueJob, removeJob } from '../../jobs/enqueueJob.js';
 import { addMilliseconds, DAY_MS } from '../../time.js';
 
 // 96 bits cannot be guessed, and a feed page holds 60 keys.
@@ -60,6 +58,6 @@ export const storeFiles = async (context, pathsByKey, saveKeys) => {
   await writeFiles(context, pathsByKey);
   await runTransaction(context, async (tx) => {
     await saveKeys(tx);
-    await tx.db.execute(sql`select graphile_worker.remove_job(${jobKey})`);
+    await removeJob(tx.db, jobKey);
   });
 };

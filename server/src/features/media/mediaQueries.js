@@ -1,8 +1,13 @@
-import { and, eq, gt, inArray, isNull, lte, notInArray, or, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, lte, not, notInArray, or, sql } from 'drizzle-orm';
 
 import { media } from '../../db/tables/media.js';
+import { reportMedia } from '../../db/tables/moderation.js';
 
 const isUnattached = isNull(media.targetId);
+
+const isUnreported = not(
+  sql`exists (select from ${reportMedia} where ${eq(reportMedia.mediaId, media.id)})`,
+);
 
 const buildTargetFilter = ({ type, id }) => and(eq(media.targetId, id), eq(media.targetType, type));
 
@@ -39,16 +44,29 @@ export const setMediaTarget = (db, mediaIds, target) =>
     .where(inArray(media.id, mediaIds));
 
 /** Returns false if the row was deleted, or changed its key, since it was read. */
-export const switchMediaKey = async (db, row, key, size) => {
+export const replaceMediaKeys = async (db, row, changes) => {
   const { rowCount } = await db
     .update(media)
-    .set({ key, originalKey: row.key, ...size })
+    .set(changes)
     .where(and(eq(media.id, row.id), eq(media.key, row.key)));
   return rowCount === 1;
 };
 
+const buildRemovedFilter = (target, retainedIds) =>
+  and(buildTargetFilter(target), notInArray(media.id, retainedIds));
+
+export const detachTargetRows = (db, target, retainedIds) =>
+  db
+    .update(media)
+    .set({ targetType: null, targetId: null, position: null })
+    .where(buildRemovedFilter(target, retainedIds))
+    .returning();
+
+export const deleteReleasedRows = (db, mediaIds) =>
+  deleteRows(db, and(inArray(media.id, mediaIds), isUnattached, isUnreported));
+
 export const deleteTargetRows = (db, target, retainedIds) =>
-  deleteRows(db, and(buildTargetFilter(target), notInArray(media.id, retainedIds)));
+  deleteRows(db, and(buildRemovedFilter(target, retainedIds), isUnreported));
 
 export const deleteUnattachedRows = (db, createdUntil) =>
-  deleteRows(db, and(isUnattached, lte(media.createdAt, createdUntil)));
+  deleteRows(db, and(isUnattached, isUnreported, lte(media.createdAt, createdUntil)));

@@ -2,7 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 
 import { media } from '../../db/tables/media.js';
 
-const MEDIA_JSON = sql`json_build_object(
+export const MEDIA_JSON = sql`json_build_object(
   'id', ${media.id}, 'type', ${media.type}, 'key', ${media.key}, 'thumbKey', ${media.thumbKey},
   'blurhash', ${media.blurhash}, 'durationSec', ${media.durationSec},
   'width', ${media.width}, 'height', ${media.height}

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { enqueueJob } from '../../jobs/enqueueJob.js';
 import { addMilliseconds, DAY_MS } from '../../time.js';
 import { createMediaKey, downloadFile, enqueueFileDeletion, storeFiles } from './mediaFiles.js';
-import { findMedia, switchMediaKey } from './mediaQueries.js';
+import { findMedia, replaceMediaKeys } from './mediaQueries.js';
 import { runInTemporaryDirectory } from './temporaryDirectory.js';
 import { getPlaybackSize } from './videoProcessing.js';
 
@@ -15,11 +15,13 @@ export const enqueueTranscoding = (db, mediaId) =>
   enqueueJob(db, 'transcodeVideo', { mediaId }, { queueName: 'transcodeVideo', maxAttempts: 8 });
 
 const switchToTranscodedFile = async (tx, row, key, size) => {
-  if (await switchMediaKey(tx.db, row, key, size)) {
+  if (await replaceMediaKeys(tx.db, row, { key, originalKey: row.key, ...size })) {
     const runAt = addMilliseconds(tx.clock.now(), ORIGINAL_RETENTION_MS);
     await enqueueFileDeletion(tx.db, [row.key], { runAt });
   } else {
     await enqueueFileDeletion(tx.db, [key]);
+    // A video whose keys were rotated meanwhile still needs transcoding.
+    await enqueueTranscoding(tx.db, row.id);
   }
 };
 

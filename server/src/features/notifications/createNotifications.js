@@ -44,6 +44,7 @@ const notifyRecipient = async (tx, recipient, { shouldSendMail = true, ...notifi
     actorId: null,
     replyId: null,
     announcementId: null,
+    moderationActionId: null,
     ...notification,
     id: randomUUID(),
     userId: recipient.id,
@@ -62,7 +63,7 @@ const notifyRecipient = async (tx, recipient, { shouldSendMail = true, ...notifi
 /**
  * Notifies each of `userIds`, except the actor and users who have a block with the actor.
  * The other fields are `{type, targetType, targetId, actorId?, replyId?, announcementId?,
- * shouldSendMail?}`.
+ * moderationActionId?, shouldSendMail?}`.
  */
 export const createNotifications = async (tx, { userIds, ...notification }) => {
   for (const recipient of await findRecipients(tx.db, { userIds, ...notification })) {

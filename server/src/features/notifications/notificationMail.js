@@ -14,6 +14,7 @@ import { formatNotifications } from './notificationViews.js';
 import { buildUnsubscribeUrl } from './unsubscribe.js';
 
 const MAX_DIGEST_REPLY_COUNT = 10;
+const APPEALABLE_TYPES = ['content_hidden', 'account_suspended'];
 
 const joinPresent = (parts, separator) => parts.filter(Boolean).join(separator);
 
@@ -63,12 +64,24 @@ export const sendNotificationMail = async (context, { userId, notificationId }) 
 
   const recipient = await findUser(db, userId);
   const [notification] = await formatNotifications(context, recipient, [row]);
-  const subject = formatHeadline(getTranslator(recipient), notification);
+  const t = getTranslator(recipient);
+  const subject = formatHeadline(t, notification);
+  const reason =
+    row.reason &&
+    t('notificationMail.reason', { reason: t(`notificationMail.reasons.${row.reason}`) });
+  const appealHint = APPEALABLE_TYPES.includes(row.type) && t('notificationMail.appealHint');
   const eventFacts =
     row.targetType === 'event' && (await describeEvent(db, recipient, row.targetId));
   await sendMailOfKind(context, recipient, NOTIFICATION_KIND_BY_TYPE[row.type], {
     subject,
-    paragraphs: [subject, row.text, eventFacts, buildTargetUrl(config, notification)],
+    paragraphs: [
+      subject,
+      reason,
+      row.text,
+      appealHint,
+      eventFacts,
+      buildTargetUrl(config, notification),
+    ],
   });
 };
 

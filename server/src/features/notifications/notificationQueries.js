@@ -4,6 +4,7 @@ import { and, count, eq, inArray, isNull, or, sql } from 'drizzle-orm';
 import { definePageQuery } from '../../db/pagination.js';
 import { definePreparedInsert, definePreparedQuery } from '../../db/preparedQuery.js';
 import { eventAnnouncements, events } from '../../db/tables/events.js';
+import { moderationActions } from '../../db/tables/moderation.js';
 import { notifications } from '../../db/tables/notifications.js';
 import { posts, replies } from '../../db/tables/posts.js';
 import { users } from '../../db/tables/users.js';
@@ -27,6 +28,12 @@ const isVisibleToViewer = and(
   ),
 );
 
+// The note of a dismissal is about the reports, so it is only for the log.
+const isExplainedAction = and(
+  eq(moderationActions.id, notifications.moderationActionId),
+  sql`${moderationActions.action} <> 'dismiss'`,
+);
+
 const selectVisibleNotifications = (db, filter) =>
   db
     .select({
@@ -35,7 +42,8 @@ const selectVisibleNotifications = (db, filter) =>
       targetType: notifications.targetType,
       targetId: notifications.targetId,
       actor: USER_SUMMARY_FIELDS,
-      text: sql`coalesce(${replies.body}, ${eventAnnouncements.text})`,
+      text: sql`coalesce(${replies.body}, ${eventAnnouncements.text}, ${moderationActions.note})`,
+      reason: moderationActions.reason,
       readAt: notifications.readAt,
       createdAt: notifications.createdAt,
     })
@@ -44,6 +52,7 @@ const selectVisibleNotifications = (db, filter) =>
     .leftJoin(replies, eq(replies.id, notifications.replyId))
     .leftJoin(posts, eq(posts.id, replies.postId))
     .leftJoin(eventAnnouncements, eq(eventAnnouncements.id, notifications.announcementId))
+    .leftJoin(moderationActions, isExplainedAction)
     .where(and(isVisibleToViewer, filter));
 
 const defineNotificationPage = (name, filter) =>
@@ -103,6 +112,7 @@ export const insertNotification = definePreparedInsert(notifications, [
   'actorId',
   'replyId',
   'announcementId',
+  'moderationActionId',
   'isMailPending',
   'createdAt',
 ]);

@@ -4,6 +4,7 @@ import { requireCity } from '../cities/cityQueries.js';
 import { createOnce } from '../idempotency/createOnce.js';
 import { attachMedia, deleteTargetMedia } from '../media/mediaAttachments.js';
 import { consumeRateLimit } from '../rateLimits/rateLimitService.js';
+import { syncScamWarning } from '../scamDetection/scamWarnings.js';
 import { buildBodyPreview } from './bodyPreview.js';
 import { insertPost, isPlaceVisible, lockVisiblePost, updatePostRow } from './postQueries.js';
 import { getPost } from './postViews.js';
@@ -53,6 +54,7 @@ export const createPost = async (context, viewer, input, idempotencyKey) => {
     });
     await attachMedia(tx, viewer, { type: 'post', id }, input.mediaIds);
     await syncPostTags(tx.db, post);
+    await syncScamWarning(tx, 'post', post);
   });
   return getPost(context, viewer, postId);
 };
@@ -61,7 +63,9 @@ const editContent = async (tx, viewer, postId, content) => {
   await checkPlace(tx.db, viewer, content.placeId);
   await attachMedia(tx, viewer, { type: 'post', id: postId }, content.mediaIds);
   const changes = { ...buildContentColumns(content), editedAt: tx.clock.now() };
-  await syncPostTags(tx.db, await updatePostRow(tx.db, postId, changes));
+  const post = await updatePostRow(tx.db, postId, changes);
+  await syncPostTags(tx.db, post);
+  await syncScamWarning(tx, 'post', post);
 };
 
 export const updatePost = async (context, viewer, postId, input) => {
@@ -82,7 +86,9 @@ export const updatePost = async (context, viewer, postId, input) => {
 export const setPostStatus = async (tx, postId, status) => {
   if (status === 'deleted') await deleteTargetMedia(tx, { type: 'post', id: postId });
   const changes = status === 'deleted' ? { status, ...ERASED_CONTENT } : { status };
-  await syncPostTags(tx.db, await updatePostRow(tx.db, postId, changes));
+  const post = await updatePostRow(tx.db, postId, changes);
+  await syncPostTags(tx.db, post);
+  if (status === 'deleted') await syncScamWarning(tx, 'post', post);
 };
 
 export const deletePost = (context, viewer, postId) =>

@@ -85,5 +85,5 @@ export const lockReply = async (db, replyId) => {
   return (await db.select().from(replies).where(isRequestedReply))[0];
 };
 
-export const updateReplyRow = (db, replyId, changes) =>
-  db.update(replies).set(changes).where(eq(replies.id, replyId));
+export const updateReplyRow = async (db, replyId, changes) =>
+  (await db.update(replies).set(changes).where(eq(replies.id, replyId)).returning())[0];

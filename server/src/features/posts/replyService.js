@@ -3,6 +3,7 @@ import { createNotFoundError, requireOwner } from '../../http/ApiError.js';
 import { createOnce } from '../idempotency/createOnce.js';
 import { createNotifications } from '../notifications/createNotifications.js';
 import { consumeRateLimit } from '../rateLimits/rateLimitService.js';
+import { syncScamWarning } from '../scamDetection/scamWarnings.js';
 import { addToReplyCount } from './postQueries.js';
 import { lockPost } from './postService.js';
 import { insertReply, lockReply, selectVisibleReply, updateReplyRow } from './replyQueries.js';
@@ -37,6 +38,7 @@ export const createReply = async (context, viewer, { postId, parentId, body }, i
       body,
       createdAt: tx.clock.now(),
     });
+    await syncScamWarning(tx, 'reply', { id, authorId: viewer.id, body });
     await addToReplyCount(tx.db, { postId, delta: 1 });
     await createNotifications(tx, {
       userIds: parent ? [post.authorId, parent.author.id] : [post.authorId],
@@ -53,7 +55,8 @@ export const createReply = async (context, viewer, { postId, parentId, body }, i
 export const updateReply = async (context, viewer, replyId, { body }) => {
   await runTransaction(context, async (tx) => {
     await lockOwnReply(tx.db, viewer, replyId);
-    await updateReplyRow(tx.db, replyId, { body, editedAt: tx.clock.now() });
+    const reply = await updateReplyRow(tx.db, replyId, { body, editedAt: tx.clock.now() });
+    await syncScamWarning(tx, 'reply', reply);
   });
   return getReply(context, viewer, replyId);
 };
@@ -62,6 +65,7 @@ export const updateReply = async (context, viewer, replyId, { body }) => {
 export const setReplyStatus = async (tx, replyId, status) => {
   const reply = await lockReply(tx.db, replyId);
   await updateReplyRow(tx.db, replyId, status === 'deleted' ? { status, body: '' } : { status });
+  if (status === 'deleted') await syncScamWarning(tx, 'reply', { ...reply, body: '' });
   const delta = Number(status === 'visible') - Number(reply.status === 'visible');
   await addToReplyCount(tx.db, { postId: reply.postId, delta });
 };
