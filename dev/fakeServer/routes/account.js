@@ -1,1 +1,18 @@
-export default [];
+import { accountExportSchema, deleteAccountQuerySchema } from '@guzhi/contract/account';
+
+import { buildNotificationSettings } from '../notificationFactories.js';
+
+export default [
+  {
+    method: 'GET',
+    path: '/me/export',
+    response: accountExportSchema,
+    handle: ({ user, records }) => ({
+      exportedAt: new Date().toISOString(),
+      profile: user,
+      notificationSettings: buildNotificationSettings(records.notificationSettingUpdates),
+      contacts: records.contacts,
+    }),
+  },
+  { method: 'DELETE', path: '/me', query: deleteAccountQuerySchema, handle: () => {} },
+];
