@@ -6,7 +6,13 @@ const addHandler = (handlers, handler) => {
 };
 
 /** A PushGateway that passes `{title, body, onClick}` to `display` in place of the system. */
-export const createFakePushGateway = ({ socket, formatNotification, display }) => {
+export const createFakePushGateway = ({
+  socket,
+  formatNotification,
+  display,
+  initialPermissionStatus = 'undetermined',
+}) => {
+  let permissionStatus = initialPermissionStatus;
   const openHandlers = new Set();
 
   const displayNotification = (notification) => {
@@ -16,7 +22,10 @@ export const createFakePushGateway = ({ socket, formatNotification, display }) =
   };
 
   return {
+    getPermissionStatus: async () => permissionStatus,
     async register() {
+      if (permissionStatus === 'denied') return null;
+      permissionStatus = 'granted';
       socket
         .off(NOTIFICATION_EVENT, displayNotification)
         .on(NOTIFICATION_EVENT, displayNotification);

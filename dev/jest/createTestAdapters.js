@@ -80,7 +80,7 @@ export const createTestAdapters = (overrides) => ({
   location: { getCurrentPosition: jest.fn(async () => ({ status: 'denied' })) },
   mediaPicker: { pickImages: jest.fn(async () => []), pickVideo: jest.fn(async () => null) },
   draftFiles: createDraftFiles(),
-  shareSheet: { shareLink: jest.fn(async () => {}) },
+  shareSheet: { shareLink: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
   calendar: { addEvent: jest.fn(async () => {}) },
   ...createPushAdapters(),
   MapView: TestMapView,

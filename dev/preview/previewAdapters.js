@@ -5,6 +5,7 @@ import { location } from './standIns/location.js';
 import MapView from './standIns/MapView.js';
 import { mediaPicker } from './standIns/mediaPicker.js';
 import { network } from './standIns/network.js';
+import { shareSheet } from './standIns/shareSheet.js';
 import { showSystemBanner } from './standIns/showSystemBanner.js';
 import { tokenStore } from './standIns/tokenStore.js';
 import { transport } from './standIns/transport.js';
@@ -21,9 +22,7 @@ export const previewAdapters = {
   location,
   mediaPicker,
   draftFiles,
-  shareSheet: {
-    shareLink: async ({ title, url }) => showSystemBanner({ title: `Share: ${title}`, body: url }),
-  },
+  shareSheet,
   calendar: {
     addEvent: async ({ title, startAt }) =>
       showSystemBanner({ title: `Add to calendar: ${title}`, body: startAt }),

@@ -1,10 +1,8 @@
 import { hasFfmpeg } from '../prerequisites.js';
-import loadAccount from './account.js';
 import { createMembers } from './createMembers.js';
 import loadEvents from './events.js';
 import loadForum from './forum.js';
 import loadMagazine from './magazine.js';
-import loadNotifications from './notifications.js';
 import loadPeople from './people.js';
 import loadPlaces from './places.js';
 import loadSafety from './safety.js';
@@ -20,8 +18,6 @@ const FEATURE_LOADERS = {
   forum: loadForum,
   saved: loadSaved,
   search: loadSearch,
-  notifications: loadNotifications,
-  account: loadAccount,
   safety: loadSafety,
 };
 

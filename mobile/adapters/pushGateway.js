@@ -14,14 +14,21 @@ const FOREGROUND_BEHAVIOR = {
   shouldSetBadge: false,
 };
 
+const getPermissionStatus = async () => {
+  // Android reports `status: 'denied'` even before the first prompt.
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (granted) return 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
+};
+
 const requestPermission = async (channelName) => {
   // Android shows its permission prompt only after a channel exists.
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: channelName,
     importance: Notifications.AndroidImportance.HIGH,
   });
-  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-  if (granted || !canAskAgain) return granted;
+  const status = await getPermissionStatus();
+  if (status !== 'undetermined') return status === 'granted';
   return (await Notifications.requestPermissionsAsync()).granted;
 };
 
@@ -59,6 +66,8 @@ export const createPushGateway = ({ socket, formatNotification, channelName }) =
   };
 
   return {
+    getPermissionStatus,
+
     async register() {
       isRegistered = true;
       const isGranted = await requestPermission(channelName);

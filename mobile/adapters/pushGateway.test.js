@@ -142,3 +142,13 @@ test('consumes the tap that launched the app', () => {
   expect(handler).toHaveBeenCalledWith(NOTIFICATION);
   expect(Notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
 });
+
+test.each([
+  [{ granted: true, canAskAgain: true }, 'granted'],
+  [{ granted: false, canAskAgain: true }, 'undetermined'],
+  [{ granted: false, canAskAgain: false }, 'denied'],
+])('maps the permission %j to %s', async (permission, expectedStatus) => {
+  Notifications.getPermissionsAsync.mockResolvedValue(permission);
+
+  expect(await gateway.getPermissionStatus()).toBe(expectedStatus);
+});

@@ -2,6 +2,7 @@ import { useCallback, useEffect, useMemo, useState } from 'react';
 
 import { useAdapters } from '../hooks/useAdapters';
 import { useApiErrorListener } from '../hooks/useApiErrorListener';
+import i18n from '../locales/i18n';
 import { deleteSession } from '../services/authApi';
 import { configureClient } from '../services/client';
 import { restoreLocalePreference } from '../services/localePreference';
@@ -11,12 +12,13 @@ import {
   subscribeToDeviceState,
 } from '../services/queryClient';
 import { createSocket } from '../services/socket';
+import { formatPushText } from '../utils/notificationText';
 import QueryProvider from './QueryProvider';
 import { SessionContext } from './SessionContext';
 
 /** Each session has its own query client, so a late response never reaches the next account. */
 const SessionProvider = ({ children }) => {
-  const { transport, tokenStore, network, crashReporter } = useAdapters();
+  const { transport, tokenStore, network, crashReporter, createPushGateway } = useAdapters();
   const [session, setSession] = useState(null);
 
   const startSession = useCallback(
@@ -24,9 +26,17 @@ const SessionProvider = ({ children }) => {
       const queryClient = createQueryClient();
       if (user) queryClient.setQueryData(CURRENT_USER_QUERY_KEY, user);
       configureClient({ transport, token });
-      setSession({ token, queryClient, socket: token && createSocket({ transport, token }) });
+      const socket = token && createSocket({ transport, token });
+      const pushGateway =
+        token &&
+        createPushGateway({
+          socket,
+          formatNotification: formatPushText,
+          channelName: i18n.t('notifications.channelName'),
+        });
+      setSession({ token, queryClient, socket, pushGateway });
     },
-    [transport],
+    [createPushGateway, transport],
   );
 
   const endSession = useCallback(async () => {
@@ -58,6 +68,8 @@ const SessionProvider = ({ children }) => {
     () => ({
       token: session?.token,
       socket: session?.socket,
+      pushGateway: session?.pushGateway,
+      endSession,
       signIn: async ({ token, user }) => {
         await tokenStore.setToken(token);
         startSession({ token, user });

@@ -2,5 +2,8 @@ import { useContext } from 'react';
 
 import { SessionContext } from '../context/SessionContext';
 
-/** Returns `{token, socket, signIn, signOut}`. `token` and `socket` are null while signed out. */
+/**
+ * Returns `{token, socket, pushGateway, signIn, signOut, endSession}`. The first three are null
+ * while signed out. `endSession` signs out on the device only.
+ */
 export const useSession = () => useContext(SessionContext);

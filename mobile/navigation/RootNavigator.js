@@ -5,6 +5,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useState } from 'react';
 
 import { colors } from '../constants/theme';
+import NotificationListener from '../screens/notifications/components/NotificationListener';
 import { navigationRef } from './navigationRef';
 import PendingLinkOpener from './PendingLinkOpener';
 import RealtimeConnection from './RealtimeConnection';
@@ -34,6 +35,7 @@ const RootNavigator = ({ stage, pendingLink }) => {
           ))}
         </Stack.Navigator>
         {isReady && stage === 'signedIn' && <PendingLinkOpener pendingLink={pendingLink} />}
+        {isReady && stage === 'signedIn' && <NotificationListener />}
         {stage === 'signedIn' && <RealtimeConnection />}
       </BottomSheetModalProvider>
     </NavigationContainer>

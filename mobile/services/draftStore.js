@@ -27,9 +27,16 @@ export const writeDraft = (userId, kind, { payload, idempotencyKey }) =>
 
 export const deleteDraft = (userId, kind) => AsyncStorage.removeItem(buildStorageKey(userId, kind));
 
+const listStorageKeys = async (prefix) =>
+  (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+
+export const deleteUserDrafts = async (userId) => {
+  const keys = await listStorageKeys(buildStorageKey(userId, ''));
+  await Promise.all(keys.map((key) => AsyncStorage.removeItem(key)));
+};
+
 /** Returns the payload of every draft on the device, whichever account owns it. */
 export const readAllDraftValues = async () => {
-  const keys = await AsyncStorage.getAllKeys();
-  const entries = await AsyncStorage.multiGet(keys.filter((key) => key.startsWith(KEY_PREFIX)));
+  const entries = await AsyncStorage.multiGet(await listStorageKeys(KEY_PREFIX));
   return entries.map(([, json]) => parseDraft(json)?.payload).filter(Boolean);
 };

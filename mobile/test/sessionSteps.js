@@ -28,6 +28,8 @@ export const fillRequiredProfile = async ({ displayName, cityName }) => {
 
 export const signOut = async () => {
   await pressButton('Account');
+  await pressButton('Settings');
   await pressButton('Sign out');
+  await pressButton('Yes, sign out');
   await screen.findByLabelText('E-mail');
 };

@@ -7,6 +7,7 @@ import { spacing } from '../../constants/theme';
 import EmailSignInCard from './components/EmailSignInCard';
 import InterfaceLanguageToggle from './components/InterfaceLanguageToggle';
 import ProviderButtons from './components/ProviderButtons';
+import TermsNotice from './components/TermsNotice';
 import WelcomeHeader from './components/WelcomeHeader';
 
 // The height of what follows the input in the card, which keeps its button above the keyboard.
@@ -27,6 +28,7 @@ const WelcomeScreen = () => (
         <FadeIn delayMs={120} style={styles.signIn}>
           <EmailSignInCard />
           <ProviderButtons />
+          <TermsNotice />
         </FadeIn>
       </View>
     </KeyboardAwareScrollView>

@@ -2,6 +2,7 @@ import { isActiveRsvpState } from '@guzhi/contract/events';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
 
+import { useRequestPushPermission } from '../../../hooks/usePushPermission';
 import { cancelRsvp, createRsvp } from '../../../services/eventsApi';
 import { playLightHaptic } from '../../../utils/haptics';
 import { showErrorToast } from '../../../utils/toast';
@@ -20,6 +21,7 @@ const sendIntent = async ({ event, shouldAttend }) => {
  */
 export const useRsvp = (eventId, savedEvent) => {
   const queryClient = useQueryClient();
+  const requestPushPermission = useRequestPushPermission();
   const lastIntentRef = useRef(null);
 
   const { mutate, isPending, variables } = useMutation({
@@ -28,6 +30,7 @@ export const useRsvp = (eventId, savedEvent) => {
       if (intent !== lastIntentRef.current) return;
       const rsvp = await sendIntent(intent);
       updateCachedEvent(queryClient, eventId, getRsvpChanges(intent.event, rsvp));
+      if (intent.shouldAttend) requestPushPermission();
     },
     onError: showErrorToast,
     // Also after an error, because a request that timed out may have been stored.

@@ -1,5 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
+import { useRequestPushPermission } from '../../../hooks/usePushPermission';
 import { createPost, deletePost, updatePost } from '../../../services/postsApi';
 import { showErrorToast } from '../../../utils/toast';
 import { cacheCreatedPost, cacheUpdatedPost, evictDeletedPost } from './postCache';
@@ -7,6 +8,7 @@ import { cacheCreatedPost, cacheUpdatedPost, evictDeletedPost } from './postCach
 /** Returns `savePost(fields)`, which publishes in `cityId` or saves over the post `id`. */
 export const useSavePost = ({ id, cityId, draft }) => {
   const queryClient = useQueryClient();
+  const requestPushPermission = useRequestPushPermission();
 
   const publishPost = async (fields) => {
     const post = await draft.submit({
@@ -14,6 +16,7 @@ export const useSavePost = ({ id, cityId, draft }) => {
       update: (createdPost) => updatePost(createdPost.id, fields),
     });
     cacheCreatedPost(queryClient, post);
+    requestPushPermission();
     return post;
   };
 

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -6,24 +5,21 @@ import Avatar from '../../../components/Avatar';
 import Touchable from '../../../components/Touchable';
 import { sizes } from '../../../constants/theme';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
-import AccountSheet from './AccountSheet';
+import { useOpenProfile } from '../../../hooks/useOpenProfile';
 
 const AccountButton = () => {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const openProfile = useOpenProfile();
 
   return (
-    <>
-      <Touchable
-        aria-label={t('home.account')}
-        onPress={() => setIsSheetOpen(true)}
-        style={styles.button}
-      >
-        <Avatar user={user} size={34} />
-      </Touchable>
-      <AccountSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
-    </>
+    <Touchable
+      aria-label={t('home.account')}
+      onPress={() => openProfile(user)}
+      style={styles.button}
+    >
+      <Avatar user={user} size={34} />
+    </Touchable>
   );
 };
 

@@ -1,8 +1,10 @@
+import NotificationBell from '../../notifications/components/NotificationBell';
 import AccountButton from './AccountButton';
 
 /** The buttons at the right of Home's header, from left to right. */
 const HomeActions = () => (
   <>
+    <NotificationBell />
     <AccountButton />
   </>
 );
