@@ -174,6 +174,11 @@ CREATE TABLE "idempotency_keys" (
 	CONSTRAINT "idempotency_keys_user_id_resource_type_key_pk" PRIMARY KEY("user_id","resource_type","key")
 );
 --> statement-breakpoint
+CREATE TABLE "job_runner_leases" (
+	"runner_id" text PRIMARY KEY NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "media" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"uploader_id" uuid NOT NULL,
