@@ -23,6 +23,8 @@ const fingerprintListSchema = z
 
 // Each group configures one optional service, and is set entirely or not at all.
 const VARIABLE_GROUPS = [
+  ['S3_ENDPOINT', 'S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'],
+
   ['APPLE_CLIENT_ID', 'APPLE_TEAM_ID', 'APPLE_KEY_ID', 'APPLE_PRIVATE_KEY'],
   ['ANDROID_PACKAGE_NAME', 'ANDROID_CERTIFICATE_FINGERPRINTS'],
 ];
@@ -36,17 +38,28 @@ const checkVariableGroups = (env, refinementContext) => {
   }
 };
 
+const checkMediaStorage = (env, refinementContext) => {
+  if (env.MEDIA_DIRECTORY || env.S3_ENDPOINT) return;
+  refinementContext.addIssue({
+    path: ['MEDIA_DIRECTORY'],
+    message: 'is required without S3_ENDPOINT',
+  });
+};
+
 const environmentSchema = z
   .looseObject({
     DATABASE_URL: requiredText.regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
     DATABASE_POOL_SIZE: createIntegerSchema(2, 200).default(10),
+    DATABASE_TIMEOUT_MS: createIntegerSchema(100, 600_000).default(5000),
     PORT: createIntegerSchema(0, 65_535),
     PUBLIC_URL: createUrlSchema(/^https?$/, 'https://guzhi.example'),
     AUTH_SECRET: requiredText.min(32, 'must have at least 32 characters'),
     SMTP_URL: createUrlSchema(/^smtps?$/, 'smtps://user:password@mail.example'),
     MAIL_FROM: requiredText.includes('@', 'must contain an e-mail address'),
     SUPPORT_EMAIL: requiredText.regex(/^[^\s@]+@[^\s@]+$/, 'must be an e-mail address'),
-    MEDIA_DIRECTORY: requiredText,
+    S3_ENDPOINT: createUrlSchema(/^https?$/, 'https://s3.example').optional(),
+    S3_BUCKET: requiredText.regex(/^[\w.-]{3,}$/, 'must be a bucket name').optional(),
+    S3_REGION: z.string().default('us-east-1'),
     APP_STORE_URL: createUrlSchema(/^https$/, 'https://apps.apple.com/app/id1').optional(),
     PLAY_STORE_URL: createUrlSchema(/^https$/, 'https://play.google.com/store/apps').optional(),
     ANDROID_CERTIFICATE_FINGERPRINTS: fingerprintListSchema.optional(),
@@ -54,7 +67,8 @@ const environmentSchema = z
     JOB_CONCURRENCY: createIntegerSchema(0, 50).default(4),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   })
-  .superRefine(checkVariableGroups);
+  .superRefine(checkVariableGroups)
+  .superRefine(checkMediaStorage);
 
 const parseEnvironment = (schema, env) => {
   const presentEntries = Object.entries(env).filter(([, value]) => value !== '');
@@ -74,6 +88,8 @@ export const readConfig = (rawEnv) => {
   return {
     databaseUrl: env.DATABASE_URL,
     databasePoolSize: env.DATABASE_POOL_SIZE,
+    databaseTimeoutMs: env.DATABASE_TIMEOUT_MS,
+    host: env.LISTEN_ADDRESS,
     port: env.PORT,
     publicUrl: env.PUBLIC_URL.replace(/\/+$/, ''),
     authSecret: env.AUTH_SECRET,
@@ -81,6 +97,13 @@ export const readConfig = (rawEnv) => {
     mailFrom: env.MAIL_FROM,
     supportEmail: env.SUPPORT_EMAIL,
     mediaDirectory: env.MEDIA_DIRECTORY,
+    s3: env.S3_ENDPOINT && {
+      endpoint: env.S3_ENDPOINT.replace(/\/+$/, ''),
+      bucket: env.S3_BUCKET,
+      region: env.S3_REGION,
+      accessKeyId: env.S3_ACCESS_KEY_ID,
+      secretAccessKey: env.S3_SECRET_ACCESS_KEY,
+    },
     trustedProxyCount: env.TRUSTED_PROXY_COUNT,
     jobConcurrency: env.JOB_CONCURRENCY,
     logLevel: env.LOG_LEVEL,

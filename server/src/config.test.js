@@ -40,6 +40,12 @@ describe('readConfig', () => {
     );
   });
 
+  it('names the missing variable of a partly configured bucket', () => {
+    expect(() => readConfig({ ...VALID_ENV, S3_BUCKET: 'media' })).toThrow(
+      'S3_ENDPOINT is required with S3_BUCKET',
+    );
+  });
+
   it('removes a trailing slash from PUBLIC_URL', () => {
     const config = readConfig({ ...VALID_ENV, PUBLIC_URL: 'http://127.0.0.1:3000/' });
 
