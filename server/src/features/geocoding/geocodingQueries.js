@@ -13,14 +13,25 @@ const NEIGHBOUR_COUNT = 24;
 const buildAnyFilter = (column, placeholderName) =>
   sql`${column} = any(${sql.placeholder(placeholderName)})`;
 
-const selectCityKeys = definePreparedQuery('select_city_keys', (db) =>
+const selectNearbyCityKeys = definePreparedQuery('select_nearby_city_keys', (db) =>
   db
-    .select({ nameKeys: cities.nameKeys, regionKeys: cities.regionKeys })
+    .select({ id: cities.id, nameKeys: cities.nameKeys, regionKeys: cities.regionKeys })
     .from(cities)
-    .where(eq(cities.id, sql.placeholder('cityId'))),
+    .where(buildBoundingBoxFilter(cities))
+    .orderBy(cities.popularityRank),
 );
 
-export const findCityKeys = async (db, cityId) => (await selectCityKeys(db, { cityId }))[0];
+/** The matching keys of a city's names, of its region, and of the larger cities in its range. */
+export const findCityKeys = async (db, city) => {
+  const rows = await selectNearbyCityKeys(db, getCityBoundingBox(city));
+  const cityIndex = rows.findIndex((row) => row.id === city.id);
+  const { nameKeys, regionKeys } = rows[cityIndex];
+  const largerCityKeys = rows
+    .slice(0, cityIndex)
+    .flatMap((row) => row.nameKeys)
+    .filter((key) => !nameKeys.includes(key));
+  return { nameKeys, regionKeys, largerCityKeys };
+};
 
 const selectCitiesByNameKeys = definePreparedQuery('select_cities_by_name_keys', (db) =>
   db
@@ -36,16 +47,20 @@ const selectPostcodes = definePreparedQuery('select_postcodes', (db) =>
     .select({ code: postcodes.code, lat: postcodes.lat, lng: postcodes.lng })
     .from(postcodes)
     .where(and(buildAnyFilter(postcodes.code, 'codes'), buildBoundingBoxFilter(postcodes)))
-    .orderBy(desc(sql`length(${postcodes.code})`), desc(postcodes.isCentroid))
-    .limit(1),
+    .orderBy(desc(sql`length(${postcodes.code})`), desc(postcodes.isCentroid)),
 );
 
-/** Returns the most precise of `codes` that exists near the city, with its position. */
+/**
+ * Returns the most precise of `codes` that exists near the city, with its best position and all
+ * its known `points`, because a published centroid can be kilometres from the code's addresses.
+ */
 export const findPostcode = async (db, city, codes) => {
   if (codes.length === 0) return undefined;
   const values = { codes: codes.map(({ code }) => code), ...getCityBoundingBox(city) };
-  const [row] = await selectPostcodes(db, values);
-  return row && { ...row, ...codes.find(({ code }) => code === row.code) };
+  const rows = await selectPostcodes(db, values);
+  if (rows.length === 0) return undefined;
+  const points = rows.filter(({ code }) => code === rows[0].code);
+  return { ...rows[0], ...codes.find(({ code }) => code === rows[0].code), points };
 };
 
 const selectLocalityPoints = definePreparedQuery('select_locality_points', (db) =>

@@ -13,6 +13,11 @@ import { findSearchArea } from './matching/searchArea.js';
 import { getAddressKey } from './parsing/addressKey.js';
 import { parseAddress } from './parsing/parseAddress.js';
 
+const requireCityWithKeys = async (db, cityId) => {
+  const city = await requireCity(db, cityId);
+  return { ...city, ...(await findCityKeys(db, city)) };
+};
+
 /** A search is one interpretation of the address, with all that says where it can lie. */
 const buildSearches = async (db, { city, codes, postcode }, interpretations) => {
   const points = await listLocalityPoints(db, city, listLocalityKeys(interpretations, city));
@@ -31,7 +36,7 @@ const formatResult = ({ lat, lng }, geocodeId, precision) => ({ lat, lng, geocod
 
 /** Tries the sources from the most to the least precise. It never returns the city centre. */
 export const geocodeAddress = async ({ db }, { address, cityId }) => {
-  const city = { ...(await requireCity(db, cityId)), ...(await findCityKeys(db, cityId)) };
+  const city = await requireCityWithKeys(db, cityId);
   const { codes, interpretations } = parseAddress(address, city);
   const postcode = await findPostcode(db, city, codes);
   const searches = await buildSearches(db, { city, codes, postcode }, interpretations);

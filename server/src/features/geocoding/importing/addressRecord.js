@@ -19,7 +19,9 @@ const roundPosition = ({ lat, lng }, stepsPerDegree) => ({
 
 // A coordinate has no thousands, so a comma can only be a decimal comma.
 const parseCoordinate = (value) => {
-  const text = String(value ?? '').trim();
+  const text = String(value ?? '')
+    .normalize('NFKC')
+    .trim();
   return text === '' ? NaN : Number(text.replace(',', '.').replace('−', '-'));
 };
 

@@ -113,9 +113,9 @@ export const readAddressFile = async (filePath) => {
   if (text.includes('\0')) {
     throw new Error('the file must be UTF-8 text, or gzipped with a name that ends in .gz');
   }
-  if (!text.trim().startsWith('{')) return readCsvRecords(filePath, requireHeader(text));
-  if (text.includes('"FeatureCollection"')) {
-    throw new Error('GeoJSON must have one Feature a line, not a FeatureCollection');
+  if (!/^\s*[[{]/.test(text)) return readCsvRecords(filePath, requireHeader(text));
+  if (/^\s*\[|"FeatureCollection"/.test(text)) {
+    throw new Error('GeoJSON must have one Feature a line, not an array or a FeatureCollection');
   }
   return readGeoJsonRecords(filePath);
 };

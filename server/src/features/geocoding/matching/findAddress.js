@@ -1,5 +1,6 @@
 import { listNeighbouringAddresses } from '../geocodingQueries.js';
-import { isSameSite, matchStreet } from './matchStreet.js';
+import { isSameSite } from './locationChecks.js';
+import { matchStreet } from './matchStreet.js';
 
 // 12-14 has several possible numbers. The match is certain only if they all lead to one site.
 const combineMatches = (matches) => {
@@ -19,14 +20,23 @@ const matchHouseNumber = async (db, search, houseNumber) => {
   return matchStreet(rows, houseNumber, search);
 };
 
-/** Returns `{id, lat, lng, isCertain}` for the first of `searches` that has a match. */
+const matchSearch = async (db, search) => {
+  const matches = await Promise.all(
+    search.interpretation.houseNumbers.map((number) => matchHouseNumber(db, search, number)),
+  );
+  return combineMatches(matches.filter(Boolean));
+};
+
+/**
+ * Returns `{id, lat, lng, isCertain}` or undefined. The first search with a match decides the site.
+ * A later one can confirm it: "Errol St North, Melbourne" is also "Errol St, North Melbourne".
+ */
 export const findAddress = async (db, searches) => {
+  let firstMatch;
   for (const search of searches) {
-    const results = await Promise.all(
-      search.interpretation.houseNumbers.map((number) => matchHouseNumber(db, search, number)),
-    );
-    const matches = results.filter(Boolean);
-    if (matches.length > 0) return combineMatches(matches);
+    const match = await matchSearch(db, search);
+    firstMatch ??= match;
+    if (match?.isCertain && isSameSite(match, firstMatch)) return match;
   }
-  return undefined;
+  return firstMatch;
 };

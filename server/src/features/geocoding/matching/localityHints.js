@@ -4,6 +4,8 @@ const MAX_NAME_WORD_COUNT = 4;
 
 // Region codes (ON, NSW) and the remains of a unit (C200) say nothing about a locality.
 const IGNORED_WORD = /^[a-z]{1,3}$|\d/;
+// Published files sometimes have a state code in CITY.
+const STATE_CODE = /^[a-z]{1,2}$/;
 
 /** The keys of the names that `words` can start with, the longest first. */
 const listLeadingNames = (words) =>
@@ -22,7 +24,7 @@ export const listPhraseKeys = (segments) =>
 export const listLocalityKeys = (interpretations, city) => {
   const keys = listPhraseKeys(interpretations.flatMap(({ trailingSegments }) => trailingSegments));
   const excludedKeys = [getNameKey(city.nameEn), ...city.regionKeys];
-  return [...new Set(keys)].filter((key) => !excludedKeys.includes(key));
+  return [...new Set(keys)].filter((key) => !excludedKeys.includes(key) && !STATE_CODE.test(key));
 };
 
 // The longest name wins, so that "North Melbourne" is not read as Melbourne.

@@ -1,14 +1,16 @@
 import { computeDistanceM } from '@guzhi/contract/distance';
 
-import { getNameKey } from '../../cities/nameKey.js';
 import { NO_HOUSE_NUMBER } from '../parsing/houseNumber.js';
 import { hasHouseNumber, locateNumber } from './locateNumber.js';
-
-/** Points closer than this are taken to be one site. */
-const SITE_RADIUS_M = 250;
-const CITY_CORE_RADIUS_M = 10_000;
-
-export const isSameSite = (left, right) => computeDistanceM(left, right) <= SITE_RADIUS_M;
+import {
+  isCertainLocation,
+  isElsewhere,
+  isInChosenCity,
+  isInLocality,
+  isInPostcode,
+  isSameSite,
+  SITE_RADIUS_M,
+} from './locationChecks.js';
 
 const isSameStreet = (row, street) =>
   row.streetType === street.type && row.streetDirection === street.direction;
@@ -25,42 +27,6 @@ const isCertainStreet = (row, street, rows) =>
     row.streetDirection === street.direction &&
     rows.every((other) => !other.streetType || other.streetType === row.streetType));
 
-const hasLocality = (row, nameKey) => row.cityKey === nameKey || row.districtKey === nameKey;
-
-const isInPostcode = (row, { postcode }) =>
-  Boolean(postcode) && (row.postcode === postcode.code || isSameSite(row, postcode));
-
-const hasOtherPostcode = (row, { codes, postcode }) =>
-  postcode?.isPrecise ||
-  (codes.length > 0 && row.postcode !== null && !row.postcode.startsWith(codes.at(-1).code));
-
-const isInLocality = (row, { hints }) =>
-  Boolean(hints.localityKey) && hasLocality(row, hints.localityKey);
-
-const isInChosenCity = (row, { city, hints }) => {
-  // Toronto's rows name no district, so its alias Scarborough does not contradict them.
-  const isCityAlias = city.nameKeys.includes(hints.localityKey) && !row.districtKey;
-  if (hints.localityKey) return isCityAlias && row.cityKey === getNameKey(city.nameEn);
-  return row.cityKey
-    ? city.nameKeys.includes(row.cityKey)
-    : computeDistanceM(row, city) <= CITY_CORE_RADIUS_M;
-};
-
-const isElsewhere = (row, search) =>
-  Boolean(search.hints.localityKey) &&
-  hasOtherPostcode(row, search) &&
-  !isInPostcode(row, search) &&
-  !isInLocality(row, search);
-
-/** Each check ties a row to the address by something other than its street, the strongest first. */
-const LOCATION_CHECKS = [isInPostcode, isInLocality, isInChosenCity];
-
-const isCertainLocation = (row, search) =>
-  isInPostcode(row, search) ||
-  (!hasOtherPostcode(row, search) &&
-    (isInLocality(row, search) ||
-      (isInChosenCity(row, search) && search.hints.unknownWords.length === 0)));
-
 // The data can be sparse, so another street of this name counts even when it lacks the number.
 const hasAlternativeSite = (match, rows, houseNumber) => {
   const distantRows = rows.filter((row) => !isSameSite(row, match));
@@ -68,11 +34,26 @@ const hasAlternativeSite = (match, rows, houseNumber) => {
   return Boolean(alternative) && computeDistanceM(alternative, match) > 2 * SITE_RADIUS_M;
 };
 
-const listStreetRows = (rows, street, houseNumber) => {
-  const namedRows = rows.filter((row) => row.streetName === street.name);
+const listStreetRows = (rows, houseNumber, search) => {
   // With no number, "Toronto" must not match Toronto St.
   const isMatch = houseNumber === NO_HOUSE_NUMBER ? isSameStreet : isCompatibleStreet;
-  return namedRows.filter((row) => isMatch(row, street));
+  return rows.filter(
+    (row) => isMatch(row, search.interpretation.street) && !isElsewhere(row, search),
+  );
+};
+
+/** The rows to try in turn, each group with the rows in which an alternative site would count. */
+const listRowGroups = (streetRows, search) => {
+  const filterRows = (isLocated) => streetRows.filter((row) => isLocated(row, search));
+  const postcodeRows = filterRows(isInPostcode);
+  const localityRows = filterRows(isInLocality);
+  return [
+    { candidates: postcodeRows, alternatives: postcodeRows },
+    { candidates: localityRows, alternatives: localityRows },
+    // A city's name can also mean its suburbs, so it rules out no other site.
+    { candidates: filterRows(isInChosenCity), alternatives: streetRows },
+    { candidates: streetRows, alternatives: streetRows },
+  ];
 };
 
 /**
@@ -82,16 +63,10 @@ const listStreetRows = (rows, street, houseNumber) => {
  */
 export const matchStreet = (rows, houseNumber, search) => {
   const { street } = search.interpretation;
-  const streetRows = listStreetRows(rows, street, houseNumber).filter(
-    (row) => !isElsewhere(row, search),
-  );
-  const rowGroups = [
-    ...LOCATION_CHECKS.map((isLocated) => streetRows.filter((row) => isLocated(row, search))),
-    streetRows,
-  ];
+  const streetRows = listStreetRows(rows, houseNumber, search);
 
-  for (const groupRows of rowGroups) {
-    const position = locateNumber(groupRows, houseNumber, search.postcode ?? search.city);
+  for (const { candidates, alternatives } of listRowGroups(streetRows, search)) {
+    const position = locateNumber(candidates, houseNumber, search.postcode ?? search.city);
     if (!position) continue;
 
     const exactRows = streetRows.filter(
@@ -99,9 +74,9 @@ export const matchStreet = (rows, houseNumber, search) => {
     );
     const certainRow = exactRows.find(
       (row) =>
-        isCertainStreet(row, street, groupRows) &&
+        isCertainStreet(row, street, alternatives) &&
         isCertainLocation(row, search) &&
-        !hasAlternativeSite(row, groupRows, houseNumber),
+        !hasAlternativeSite(row, alternatives, houseNumber),
     );
     const { id, lat, lng } = certainRow ?? exactRows[0] ?? position;
     return { id, lat, lng, isCertain: Boolean(certainRow) };

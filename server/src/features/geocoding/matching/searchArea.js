@@ -33,7 +33,7 @@ const listOtherCities = (db, city, { leadingSegments }, { hasCityName, unknownWo
 export const findSearchArea = async (db, { city, postcode, interpretation, hints }) => {
   if (postcode) {
     const radiusM = postcode.isPrecise ? PRECISE_POSTCODE_RADIUS_M : AREA_POSTCODE_RADIUS_M;
-    return getBoundingBox([postcode], radiusM);
+    return getBoundingBox(postcode.points, radiusM);
   }
   if (hints.localityKey) return getBoundingBox(hints.localityPoints, LOCALITY_RADIUS_M);
 

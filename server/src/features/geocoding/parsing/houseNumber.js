@@ -6,17 +6,19 @@ const HYPHENATED_NUMBER_AREAS = [
   { minLat: 40.45, maxLat: 40.95, minLng: -74.05, maxLng: -73.65 },
   { minLat: 18, maxLat: 23, minLng: -161, maxLng: -154 },
 ];
+const HYPHENATED_NUMBER = /^\d{1,3} ?- ?\d{1,4}(?!\d)/;
 
-const NUMBER_PART = String.raw`(\d{1,6})(?:-?([a-z])| ?(bis|1\/2))?`;
+const NUMBER_PART = String.raw`(\d{1,6})(?:-?([a-z])| ?(bis|ter|(?<= )[13]\/[24]))?`;
 
-/** The source of a pattern for `280`, `108a`, `4300-c`, `12 1/2`, `238-246` and `5/280`. */
+/** The source of a pattern for `280`, `108a`, `4300-c`, `12 1/2`, `238-246` and `91/92`. */
 export const HOUSE_NUMBER_SOURCE = String.raw`${NUMBER_PART}(?: ?([-/]) ?${NUMBER_PART})?`;
 
 const HOUSE_NUMBER = new RegExp(`^${HOUSE_NUMBER_SOURCE}$`);
 
 export const NO_HOUSE_NUMBER = { value: 0, suffix: '' };
 
-const hasHyphenatedNumbers = ({ lat, lng }) =>
+const isHyphenatedNumber = (text, { lat, lng }) =>
+  HYPHENATED_NUMBER.test(text) &&
   HYPHENATED_NUMBER_AREAS.some(
     (area) => lat > area.minLat && lat < area.maxLat && lng > area.minLng && lng < area.maxLng,
   );
@@ -49,12 +51,13 @@ export const listHouseNumbers = (text, city) => {
   const { first, separator, second, joined } = parts;
   if (!separator) return [first];
 
-  // The unit comes first in the Australian 5/280 and in the Canadian 5-280.
-  if (separator === '/' || city.countryCode === 'CA') return [second];
+  // The unit comes first in the Canadian 5-280.
+  if (city.countryCode === 'CA') return [second];
 
   const numbers = isRange(parts) ? [first, second] : [second, first];
-  if (!hasHyphenatedNumbers(city)) return numbers;
-  return isRange(parts, MAX_SHORT_RANGE_SPAN) ? [...numbers, joined] : [joined, ...numbers];
+  if (!isHyphenatedNumber(text, city)) return numbers;
+  const isShortRange = parts.rangeEnd === second.value && isRange(parts, MAX_SHORT_RANGE_SPAN);
+  return isShortRange ? [...numbers, joined] : [joined, ...numbers];
 };
 
 const buildRange = (first, lastNumber = first.value) => ({
@@ -68,7 +71,7 @@ export const parseNumberRange = (text, position) => {
   if (text === '') return buildRange(NO_HOUSE_NUMBER);
   const parts = splitHouseNumber(text.replace(/ (?=[a-z]$)/, ''));
   if (!parts) return null;
-  if (parts.separator === '-' && hasHyphenatedNumbers(position)) return buildRange(parts.joined);
+  if (isHyphenatedNumber(text, position)) return buildRange(parts.joined);
   if (parts.separator && !isRange(parts)) return null;
   return buildRange(parts.first, parts.rangeEnd);
 };

@@ -26,11 +26,14 @@ export const listJapaneseInterpretations = (text) => {
       .replaceAll(' ', '')
       .match(/(\p{L}+)(\d*)/u) ?? [];
   const units = names.split(ADMINISTRATIVE_UNIT_END);
-  return units.map((_, index) => ({
-    houseNumbers: [NO_HOUSE_NUMBER],
-    street: parseStreet([units.slice(index).join('') + chome]),
-    leadingSegments: [],
-    trailingSegments: [units.slice(0, index)],
-    hasClearEnd: true,
-  }));
+  // In a neighbourhood without 丁目, the first number is already the block.
+  return [chome, ''].flatMap((suffix) =>
+    units.map((_, index) => ({
+      houseNumbers: [NO_HOUSE_NUMBER],
+      street: parseStreet([units.slice(index).join('') + suffix]),
+      leadingSegments: [],
+      trailingSegments: [units.slice(0, index)],
+      hasClearEnd: true,
+    })),
+  );
 };
