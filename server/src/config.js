@@ -1,3 +1,4 @@
+import semver from 'semver';
 import * as z from 'zod';
 
 const requiredText = z.string({ error: 'is required' });
@@ -63,6 +64,7 @@ const environmentSchema = z
     APP_STORE_URL: createUrlSchema(/^https$/, 'https://apps.apple.com/app/id1').optional(),
     PLAY_STORE_URL: createUrlSchema(/^https$/, 'https://play.google.com/store/apps').optional(),
     ANDROID_CERTIFICATE_FINGERPRINTS: fingerprintListSchema.optional(),
+    MIN_APP_VERSION: z.string().refine(semver.valid, 'must be a version such as 1.2.0').optional(),
     TRUSTED_PROXY_COUNT: createIntegerSchema(0, 10).default(0),
     JOB_CONCURRENCY: createIntegerSchema(0, 50).default(4),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
@@ -107,6 +109,7 @@ export const readConfig = (rawEnv) => {
     trustedProxyCount: env.TRUSTED_PROXY_COUNT,
     jobConcurrency: env.JOB_CONCURRENCY,
     logLevel: env.LOG_LEVEL,
+    minAppVersion: env.MIN_APP_VERSION,
     appStoreUrl: env.APP_STORE_URL,
     playStoreUrl: env.PLAY_STORE_URL,
     android: env.ANDROID_PACKAGE_NAME && {

@@ -2,6 +2,7 @@ import { idempotencyHeadersSchema } from '@guzhi/contract/common';
 import { MAX_JSON_BYTES } from '@guzhi/contract/limits';
 
 import { authorizeRequest } from './access.js';
+import { requireSupportedAppVersion } from './appVersion.js';
 import { parseInput, readJsonBody } from './requestInput.js';
 import { describeRoute, getSuccessStatus } from './routeDescription.js';
 
@@ -29,6 +30,7 @@ export const addRoute = (app, context, route) => {
 
   app.on(route.method, route.path, async (c) => {
     c.set('routePath', route.path);
+    requireSupportedAppVersion(context.config, c.req.header('x-app-version'));
     const viewer = await authorizeRequest(context, route, c.req.header('authorization'));
     c.set('viewerId', viewer?.id);
 
