@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { timestampSchema } from './common.js';
-import { contactSchema } from './contacts.js';
+import { contactDetailsSchema, contactSchema } from './contacts.js';
 import { notificationSettingsSchema } from './notifications.js';
 import { meSchema } from './users.js';
 
@@ -15,6 +15,7 @@ export const accountExportSchema = z
     exportedAt: timestampSchema,
     profile: meSchema,
     notificationSettings: notificationSettingsSchema,
+    contactDetails: contactDetailsSchema,
     contacts: z.array(contactSchema),
   })
   .catchall(z.array(z.record(z.string(), z.unknown())))

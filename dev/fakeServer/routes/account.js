@@ -11,6 +11,7 @@ export default [
       exportedAt: new Date().toISOString(),
       profile: user,
       notificationSettings: buildNotificationSettings(records.notificationSettingUpdates),
+      contactDetails: { wechatId: null, phone: null },
       contacts: records.contacts,
     }),
   },

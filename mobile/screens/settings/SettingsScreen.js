@@ -5,6 +5,7 @@ import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useOpenLegalPage } from '../../hooks/useOpenLegalPage';
+import { usePushPermission } from '../../hooks/usePushPermission';
 import PeopleVisibility from '../people/components/PeopleVisibility';
 import ExportRow from './components/ExportRow';
 import ExternalLinkRow from './components/ExternalLinkRow';
@@ -16,6 +17,7 @@ const SettingsScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const openLegalPage = useOpenLegalPage();
+  const isPushDenied = usePushPermission() === 'denied';
 
   return (
     <ScrollScreen title={t('settings.title')}>
@@ -29,12 +31,18 @@ const SettingsScreen = ({ navigation }) => {
         <ListRow
           icon="notifications-outline"
           title={t('settings.notifications.title')}
+          subtitle={isPushDenied && t('notifications.permission.denied.message')}
           onPress={() => navigation.navigate('NotificationSettings')}
         />
         <ListRow
           icon="ban-outline"
-          title={t('settings.blockedUsers')}
+          title={t('safety.blocks.title')}
           onPress={() => navigation.navigate('BlockedUsers')}
+        />
+        <ListRow
+          icon="shield-checkmark-outline"
+          title={t('safety.standing.title')}
+          onPress={() => navigation.navigate('AccountStanding')}
         />
       </RowGroup>
       <LanguageChoices />

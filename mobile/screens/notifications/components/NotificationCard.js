@@ -12,13 +12,18 @@ import NotificationIcon from './NotificationIcon';
 
 const NotificationCard = ({ notification, onPress }) => {
   const { t } = useTranslation();
-  const { title, text, imageUrl, isRead, createdAt } = notification;
+  const { title, text, reason, imageUrl, isRead, createdAt } = notification;
 
   return (
     <Card onPress={() => onPress(notification)} style={[styles.card, !isRead && styles.unreadCard]}>
       <NotificationIcon notification={notification} />
       <View style={styles.texts}>
         <AppText variant="label">{formatHeadline(notification, t)}</AppText>
+        {Boolean(reason) && (
+          <AppText variant="small">
+            {t('safety.reasonLine', { reason: t(`safety.reasons.${reason}`) })}
+          </AppText>
+        )}
         {Boolean(text) && (
           <AppText variant="small" numberOfLines={3}>
             {text}
