@@ -426,6 +426,27 @@ CREATE TABLE "socket_io_attachments" (
 	"payload" "bytea"
 );
 --> statement-breakpoint
+CREATE TABLE "saved_items" (
+	"user_id" uuid NOT NULL,
+	"target_type" text NOT NULL,
+	"target_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "saved_items_user_id_target_id_pk" PRIMARY KEY("user_id","target_id"),
+	CONSTRAINT "saved_items_target_type_check" CHECK ("saved_items"."target_type" in ('post', 'place', 'event', 'article'))
+);
+--> statement-breakpoint
+CREATE TABLE "search_documents" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"source_type" text NOT NULL,
+	"scope" text NOT NULL,
+	"target_id" uuid NOT NULL,
+	"target_time" timestamp (3) with time zone NOT NULL,
+	"author_id" uuid,
+	"match_text" text NOT NULL,
+	"passages" jsonb NOT NULL,
+	"tokens" "tsvector" NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"auth_id" text,
@@ -500,6 +521,7 @@ ALTER TABLE "replies" ADD CONSTRAINT "replies_author_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "replies" ADD CONSTRAINT "replies_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "replies" ADD CONSTRAINT "replies_parent_id_replies_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."replies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tags" ADD CONSTRAINT "tags_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_items" ADD CONSTRAINT "saved_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "articles_city_index" ON "articles" USING btree ("city_id","published_at","id") WHERE "articles"."status" = 'published';--> statement-breakpoint
 CREATE INDEX "articles_all_cities_index" ON "articles" USING btree ("published_at","id") WHERE "articles"."status" = 'published' and "articles"."city_id" is null;--> statement-breakpoint
@@ -552,6 +574,9 @@ CREATE INDEX "posts_author_index" ON "posts" USING btree ("author_id","created_a
 CREATE INDEX "replies_thread_index" ON "replies" USING btree ("post_id","thread_sequence","sequence");--> statement-breakpoint
 CREATE INDEX "replies_author_index" ON "replies" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "tags_use_count_index" ON "tags" USING btree ("city_id","use_count","key");--> statement-breakpoint
+CREATE INDEX "saved_items_user_index" ON "saved_items" USING btree ("user_id","created_at","target_id");--> statement-breakpoint
+CREATE INDEX "search_documents_order_index" ON "search_documents" USING btree ("scope","target_time","target_id");--> statement-breakpoint
+CREATE INDEX "search_documents_token_index" ON "search_documents" USING gin ("tokens");--> statement-breakpoint
 CREATE INDEX "users_people_index" ON "users" USING btree ("city_id","created_at","id") WHERE "users"."is_in_people";--> statement-breakpoint
 CREATE INDEX "users_people_industry_index" ON "users" USING btree ("city_id","industry","created_at","id") WHERE "users"."is_in_people";--> statement-breakpoint
 CREATE INDEX "users_people_school_index" ON "users" USING btree ("city_id","school_key","created_at","id") WHERE "users"."is_in_people";--> statement-breakpoint
