@@ -21,5 +21,5 @@ export const SHORTCUTS = [
     routeName: 'EventForm',
     requiresWrite: true,
   },
-  { labelKey: 'home.shortcuts.changeCity', icon: 'earth', color: 'blue', routeName: 'CityPicker' },
+  { labelKey: 'magazine.title', icon: 'book', color: 'blue', routeName: 'Magazine' },
 ];
