@@ -19,6 +19,7 @@ export const ERROR_STATUSES = {
   address_not_found: 404,
 
   possible_duplicate: 409,
+  too_many_saved_items: 409,
   event_closed: 409,
   capacity_below_going_count: 409,
   not_in_people: 409,

@@ -7,7 +7,6 @@ import loadPeople from './people.js';
 import loadPlaces from './places.js';
 import loadSafety from './safety.js';
 import loadSaved from './saved.js';
-import loadSearch from './search.js';
 
 // In load order: a loader finds the results of the earlier ones in `content`.
 const FEATURE_LOADERS = {
@@ -17,7 +16,6 @@ const FEATURE_LOADERS = {
   magazine: loadMagazine,
   forum: loadForum,
   saved: loadSaved,
-  search: loadSearch,
   safety: loadSafety,
 };
 

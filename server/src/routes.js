@@ -15,6 +15,8 @@ import { placeRoutes } from './features/places/placeRoutes.js';
 import { reviewRoutes } from './features/places/reviewRoutes.js';
 import { postRoutes } from './features/posts/postRoutes.js';
 import { replyRoutes } from './features/posts/replyRoutes.js';
+import { savedItemRoutes } from './features/savedItems/savedItemRoutes.js';
+import { searchRoutes } from './features/search/searchRoutes.js';
 import { shareRoutes } from './features/share/shareRoutes.js';
 import { userRoutes } from './features/users/userRoutes.js';
 
@@ -38,4 +40,6 @@ export const ROUTES = [
   ...moderationRoutes,
   ...articleRoutes,
   ...shareRoutes,
+  ...searchRoutes,
+  ...savedItemRoutes,
 ];

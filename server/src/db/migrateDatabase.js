@@ -6,11 +6,12 @@ import { runMigrations } from 'graphile-worker';
 
 import { loadCities } from '../features/cities/loadCities.js';
 import { loadBundledAddresses } from '../features/geocoding/importing/loadBundledAddresses.js';
+import { indexMissingContent } from '../features/searchIndex/indexMissingContent.js';
 import { withConnection } from './connection.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
-/** Applies the migrations and loads the bundled geographic data. Safe to repeat. */
+/** Applies the migrations, loads the geographic data and fills the search index. Safe to repeat. */
 export const migrateDatabase = (databaseUrl) =>
   withConnection(databaseUrl, async (db) => {
     // Concurrent runs serialize on this lock, which ends with the connection.
@@ -19,4 +20,5 @@ export const migrateDatabase = (databaseUrl) =>
     await runMigrations({ connectionString: databaseUrl });
     await loadCities(db);
     await loadBundledAddresses(db);
+    await indexMissingContent(db);
   });

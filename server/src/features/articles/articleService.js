@@ -5,6 +5,7 @@ import { ApiError, createInputError, createNotFoundError } from '../../http/ApiE
 import { requireCity } from '../cities/cityQueries.js';
 import { createOnce } from '../idempotency/createOnce.js';
 import { deleteTargetMedia } from '../media/mediaAttachments.js';
+import { indexContent } from '../searchIndex/searchIndex.js';
 import { syncArticleMedia } from './articleMedia.js';
 import {
   deleteArticleRow,
@@ -42,6 +43,7 @@ const saveArticle = async (tx, viewer, storedArticle, changes) => {
     publishedAt: storedArticle.publishedAt ?? (isPublished ? now : null),
   });
   await syncArticleMedia(tx, viewer, article);
+  await indexContent(tx.db, 'article', article.id);
 };
 
 export const createArticle = async (context, viewer, input, idempotencyKey) => {

@@ -64,13 +64,15 @@ const selectEvents = (db, fields) =>
     .innerJoin(cities, eq(cities.id, events.cityId))
     .leftJoin(rsvps, isViewerRsvp);
 
+export const selectEventCards = (db) => selectEvents(db, CARD_FIELDS);
+
 const defineListQuery = ({ name, isAscending, listFilter }) =>
   definePageQuery({
     name,
     isAscending,
     sortColumns: SORT_COLUMNS,
     buildQuery: (db, cursorFilter) =>
-      selectEvents(db, CARD_FIELDS).where(and(listFilter, cursorFilter, isEventVisible)),
+      selectEventCards(db).where(and(listFilter, cursorFilter, isEventVisible)),
   });
 
 export const selectUpcomingEvents = defineListQuery({

@@ -3,6 +3,7 @@ import { findCity, requireCity } from '../cities/cityQueries.js';
 import { createOnce } from '../idempotency/createOnce.js';
 import { attachImage } from '../media/mediaAttachments.js';
 import { consumeRateLimit, recordUsage } from '../rateLimits/rateLimitService.js';
+import { indexContent } from '../searchIndex/searchIndex.js';
 import { requireScheduledEvent, runEventTransaction } from './eventAccess.js';
 import { notifyAttendees } from './eventNotifications.js';
 import { insertEvent, updateEventRow } from './eventQueries.js';
@@ -25,6 +26,7 @@ export const createEvent = async (context, viewer, { coverId, ...fields }, idemp
 
     const values = { ...fields, ...instants, id, hostId: viewer.id, createdAt };
     await scheduleEventReminder(tx, await insertEvent(tx.db, values));
+    await indexContent(tx.db, 'event', id);
     await attachImage(tx, viewer, { type: 'event', id }, coverId);
   });
   return getEvent(context, viewer, eventId);
@@ -67,6 +69,7 @@ export const updateEvent = async (context, viewer, eventId, { coverId, ...fields
     const instants = await validateEdit(tx, event, { ...event, ...fields });
     const changes = { ...fields, ...instants, editedAt: tx.clock.now() };
     const editedEvent = await updateEventRow(tx.db, eventId, changes);
+    await indexContent(tx.db, 'event', eventId);
     await attachImage(tx, viewer, { type: 'event', id: eventId }, coverId);
 
     const isChanged = (fieldName) => editedEvent[fieldName] !== event[fieldName];

@@ -13,7 +13,7 @@ import {
 import { getEventStatus } from './eventTimes.js';
 import { selectAttendees } from './rsvpQueries.js';
 
-const formatEvent = (config, event, now) => ({
+export const formatEvent = (config, event, now) => ({
   ...event,
   cityId: event.city.id,
   hostId: event.host.id,

@@ -73,6 +73,8 @@ const defineListQuery = (name, fields) => {
   return (db, values) => (values.category ? categoryQueries : cityQueries)[values.sort](db, values);
 };
 
+export const selectPlaceCards = (db) => db.select(CARD_FIELDS).from(places);
+
 export const selectCardPage = defineListQuery('place_cards', CARD_FIELDS);
 
 export const selectMarkerPage = defineListQuery('place_markers', MARKER_FIELDS);
@@ -80,9 +82,7 @@ export const selectMarkerPage = defineListQuery('place_markers', MARKER_FIELDS);
 export const selectCardsWithinRadius = definePreparedQuery('select_cards_within_radius', (db) => {
   const radius = sql.placeholder('radiusMeters');
   const isInBoundingBox = sql`${places.point} <@ cube_enlarge(${origin}, ${radius}, 3)`;
-  return db
-    .select(CARD_FIELDS)
-    .from(places)
+  return selectPlaceCards(db)
     .where(and(isInCity, isInBoundingBox, sql`${distance} <= ${radius}`))
     .orderBy(distance)
     .limit(sql.placeholder('limit'));

@@ -7,6 +7,7 @@ import { getAddressKey } from '../geocoding/parsing/addressKey.js';
 import { createOnce } from '../idempotency/createOnce.js';
 import { attachMedia } from '../media/mediaAttachments.js';
 import { consumeRateLimit } from '../rateLimits/rateLimitService.js';
+import { indexContent } from '../searchIndex/searchIndex.js';
 import { buildNameKey } from './placeNames.js';
 import { insertPlace, lockPlace, updatePlaceRow } from './placeQueries.js';
 import { getPlace, listDuplicates } from './placeViews.js';
@@ -38,6 +39,7 @@ export const createPlace = async (context, viewer, input, idempotencyKey) => {
       createdBy: viewer.id,
       createdAt: tx.clock.now(),
     });
+    await indexContent(tx.db, 'place', id);
     await attachMedia(tx, viewer, { type: 'place', id }, mediaIds);
   });
   return getPlace(context, viewer, placeId);
@@ -55,6 +57,7 @@ export const updatePlace = async (context, viewer, placeId, { mediaIds, ...chang
     }
     if (!hasPlaceName(place)) throw createInputError({ nameZh: { code: 'required' } });
     await updatePlaceRow(tx.db, placeId, { ...changes, ...buildSearchKeys(place, place.city) });
+    await indexContent(tx.db, 'place', placeId);
     await attachMedia(tx, viewer, { type: 'place', id: placeId }, mediaIds);
   });
   return getPlace(context, viewer, placeId);

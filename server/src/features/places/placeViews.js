@@ -12,7 +12,7 @@ import { MAX_REVIEW_PHOTO_COUNT, selectPlaceDetail, selectVisiblePlace } from '.
 const DUPLICATE_SEARCH = { radiusMeters: 50, limit: 500 };
 const MAX_DUPLICATE_COUNT = 3;
 
-const formatPlaceCard = (config, { cover, ratingScore, distance, ...place }) => ({
+export const formatPlaceCard = (config, { cover, ratingScore, distance, ...place }) => ({
   ...place,
   photos: cover ? [formatMedia(config, cover)] : [],
 });

@@ -1,6 +1,7 @@
 import { runTransaction } from '../../db/transaction.js';
 import { attachMedia, deleteTargetMedia } from '../media/mediaAttachments.js';
 import { consumeRateLimit } from '../rateLimits/rateLimitService.js';
+import { indexContent } from '../searchIndex/searchIndex.js';
 import { lockPlace } from './placeQueries.js';
 import { requirePlace } from './placeViews.js';
 import { recomputeRating } from './ratings.js';
@@ -25,6 +26,7 @@ export const saveReview = (context, viewer, placeId, { rating, text, mediaIds })
       createdAt: existingReview?.createdAt ?? now,
       updatedAt: now,
     });
+    await indexContent(tx.db, 'review', id);
     await attachMedia(tx, viewer, { type: 'review', id }, mediaIds);
     await recomputeRating(tx.db, placeId);
     return { review: await getOwnReview(tx, viewer, placeId), isCreated: !existingReview };
@@ -44,6 +46,7 @@ export const setReviewStatus = async (tx, reviewId, status) => {
     await updateReviewRow(tx.db, reviewId, { isHidden: status === 'hidden' });
   }
   await recomputeRating(tx.db, placeId);
+  await indexContent(tx.db, 'review', reviewId);
 };
 
 export const deleteReview = (context, viewer, placeId) =>

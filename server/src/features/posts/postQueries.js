@@ -44,7 +44,7 @@ const COMMON_FIELDS = {
   createdAt: posts.createdAt,
 };
 
-const selectCards = (db) =>
+export const selectPostCards = (db) =>
   db
     .select({
       ...COMMON_FIELDS,
@@ -60,7 +60,7 @@ const defineFeedQuery = (name, feedFilter) =>
     name,
     sortColumns: { createdAt: posts.createdAt, id: posts.id },
     buildQuery: (db, cursorFilter) =>
-      selectCards(db).where(and(feedFilter, cursorFilter, isPostVisible)),
+      selectPostCards(db).where(and(feedFilter, cursorFilter, isPostVisible)),
   });
 
 export const selectCityFeed = defineFeedQuery(
@@ -77,7 +77,7 @@ export const selectTagFeed = definePageQuery({
   name: 'tag_feed',
   sortColumns: { createdAt: postTags.postCreatedAt, id: postTags.postId },
   buildQuery: (db, cursorFilter) =>
-    selectCards(db)
+    selectPostCards(db)
       .innerJoin(postTags, eq(postTags.postId, posts.id))
       .where(
         and(

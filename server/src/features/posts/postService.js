@@ -5,6 +5,7 @@ import { createOnce } from '../idempotency/createOnce.js';
 import { attachMedia, deleteTargetMedia } from '../media/mediaAttachments.js';
 import { consumeRateLimit } from '../rateLimits/rateLimitService.js';
 import { syncScamWarning } from '../scamDetection/scamWarnings.js';
+import { indexContent } from '../searchIndex/searchIndex.js';
 import { buildBodyPreview } from './bodyPreview.js';
 import { insertPost, isPlaceVisible, lockVisiblePost, updatePostRow } from './postQueries.js';
 import { getPost } from './postViews.js';
@@ -54,6 +55,7 @@ export const createPost = async (context, viewer, input, idempotencyKey) => {
     });
     await attachMedia(tx, viewer, { type: 'post', id }, input.mediaIds);
     await syncPostTags(tx.db, post);
+    await indexContent(tx.db, 'post', id);
     await syncScamWarning(tx, 'post', post);
   });
   return getPost(context, viewer, postId);
@@ -65,6 +67,7 @@ const editContent = async (tx, viewer, postId, content) => {
   const changes = { ...buildContentColumns(content), editedAt: tx.clock.now() };
   const post = await updatePostRow(tx.db, postId, changes);
   await syncPostTags(tx.db, post);
+  await indexContent(tx.db, 'post', postId);
   await syncScamWarning(tx, 'post', post);
 };
 
@@ -88,6 +91,7 @@ export const setPostStatus = async (tx, postId, status) => {
   const changes = status === 'deleted' ? { status, ...ERASED_CONTENT } : { status };
   const post = await updatePostRow(tx.db, postId, changes);
   await syncPostTags(tx.db, post);
+  await indexContent(tx.db, 'post', postId);
   if (status === 'deleted') await syncScamWarning(tx, 'post', post);
 };
 

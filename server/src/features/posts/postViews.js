@@ -12,7 +12,7 @@ import {
 } from './postQueries.js';
 import { findReply } from './replyViews.js';
 
-const formatPostCard = (config, { author, firstMedia, ...post }) => ({
+export const formatPostCard = (config, { author, firstMedia, ...post }) => ({
   ...post,
   authorId: author.id,
   author: formatUserSummary(config, author),

@@ -4,6 +4,7 @@ import { createOnce } from '../idempotency/createOnce.js';
 import { createNotifications } from '../notifications/createNotifications.js';
 import { consumeRateLimit } from '../rateLimits/rateLimitService.js';
 import { syncScamWarning } from '../scamDetection/scamWarnings.js';
+import { indexContent } from '../searchIndex/searchIndex.js';
 import { addToReplyCount } from './postQueries.js';
 import { lockPost } from './postService.js';
 import { insertReply, lockReply, selectVisibleReply, updateReplyRow } from './replyQueries.js';
@@ -38,6 +39,7 @@ export const createReply = async (context, viewer, { postId, parentId, body }, i
       body,
       createdAt: tx.clock.now(),
     });
+    await indexContent(tx.db, 'reply', id);
     await syncScamWarning(tx, 'reply', { id, authorId: viewer.id, body });
     await addToReplyCount(tx.db, { postId, delta: 1 });
     await createNotifications(tx, {
@@ -56,6 +58,7 @@ export const updateReply = async (context, viewer, replyId, { body }) => {
   await runTransaction(context, async (tx) => {
     await lockOwnReply(tx.db, viewer, replyId);
     const reply = await updateReplyRow(tx.db, replyId, { body, editedAt: tx.clock.now() });
+    await indexContent(tx.db, 'reply', replyId);
     await syncScamWarning(tx, 'reply', reply);
   });
   return getReply(context, viewer, replyId);
@@ -65,6 +68,7 @@ export const updateReply = async (context, viewer, replyId, { body }) => {
 export const setReplyStatus = async (tx, replyId, status) => {
   const reply = await lockReply(tx.db, replyId);
   await updateReplyRow(tx.db, replyId, status === 'deleted' ? { status, body: '' } : { status });
+  await indexContent(tx.db, 'reply', replyId);
   if (status === 'deleted') await syncScamWarning(tx, 'reply', { ...reply, body: '' });
   const delta = Number(status === 'visible') - Number(reply.status === 'visible');
   await addToReplyCount(tx.db, { postId: reply.postId, delta });

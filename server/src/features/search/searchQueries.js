@@ -1,0 +1,117 @@
+import { and, eq, getTableName, isNull, or, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+
+import { definePageQuery } from '../../db/pagination.js';
+import { definePreparedQuery } from '../../db/preparedQuery.js';
+import { searchDocuments } from '../../db/tables/search.js';
+import {
+  buildBlockFilter,
+  buildVisibilityFilter,
+  VIEWER_PLACEHOLDER,
+} from '../visibility/visibilityFilter.js';
+
+// A pattern is a term in the form that `matchText` has. The lead pattern is the rarest one.
+const patterns = sql`unnest(${sql.placeholder('patterns')}::text[]) as pattern`;
+const hasLeadPattern = sql`strpos(match_text, ${sql.placeholder('leadPattern')}) > 0`;
+const newestFirst = sql`order by target_time desc, target_id desc`;
+
+const candidates = alias(searchDocuments, 'candidates');
+const targetDocuments = alias(searchDocuments, 'target_documents');
+const hasPattern = sql`strpos(${targetDocuments.matchText}, pattern) > 0`;
+
+/** The FROM and WHERE clauses for the documents of `row`'s target that the viewer may read. */
+const buildTargetDocumentsClause = (row) =>
+  sql`from ${searchDocuments} ${targetDocuments} where ${and(
+    eq(targetDocuments.scope, sql.placeholder('scope')),
+    eq(targetDocuments.targetTime, row.targetTime),
+    eq(targetDocuments.targetId, row.targetId),
+    or(
+      isNull(targetDocuments.authorId),
+      buildBlockFilter(VIEWER_PLACEHOLDER, targetDocuments.authorId),
+    ),
+  )}`;
+
+// Each term can be in another document: one in the question, one in an answer.
+const hasEveryPattern = sql`(
+  select count(distinct pattern) from ${patterns},
+    lateral (select ${buildTargetDocumentsClause(candidates)} and ${hasPattern} limit 1) as matches
+) = cardinality(${sql.placeholder('patterns')}::text[])`;
+
+const bestDocument = sql`(
+  select json_build_object('sourceType', source_type, 'passages', passages)
+  ${buildTargetDocumentsClause(searchDocuments)}
+  order by (select count(*) from ${patterns} where ${hasPattern}) desc, id = target_id desc, id
+  limit 1
+)`;
+
+const selectNewestDocuments = (cursorFilter) => sql`(
+  select target_time, target_id, match_text from ${searchDocuments}
+  where ${and(eq(searchDocuments.scope, sql.placeholder('scope')), cursorFilter)}
+  ${newestFirst} limit ${sql.placeholder('scanRowCount')}
+)`;
+
+// The scope is one of the tokens, and OFFSET 0 hides the outer order. Either would otherwise let
+// the planner walk the order index, which reads the whole city for an absent word.
+const selectDocumentsByTokens = (cursorFilter) => sql`(
+  select target_time, target_id, match_text from (
+    select * from ${searchDocuments} where tokens @@ ${sql.placeholder('tsquery')}::tsquery offset 0
+  ) as ${searchDocuments}
+  where ${cursorFilter ?? sql`true`}
+)`;
+
+const defineMatchQuery = (name, selectDocuments, isCandidateVisible) =>
+  definePageQuery({
+    name,
+    sortColumns: { targetTime: searchDocuments.targetTime, id: searchDocuments.targetId },
+    buildQuery: (db, cursorFilter) => {
+      // OFFSET 0 sorts the candidates first, so that the checks stop when the page is full.
+      const matchingIds = sql`array(
+        select target_id from (
+          select distinct target_time, target_id from ${selectDocuments(cursorFilter)} as documents
+          where ${hasLeadPattern} ${newestFirst} offset 0
+        ) as ${candidates}
+        where ${hasEveryPattern} and ${isCandidateVisible}
+        ${newestFirst} limit ${sql.placeholder('rowCount')}
+      )`;
+      return db
+        .select({
+          id: searchDocuments.targetId,
+          targetTime: searchDocuments.targetTime,
+          document: bestDocument,
+        })
+        .from(searchDocuments)
+        .where(sql`${searchDocuments.id} = any(${matchingIds})`);
+    },
+  });
+
+export const defineSearchQueries = ({ table, isListed, selectCards }) => {
+  const name = `search_${getTableName(table)}`;
+  const isVisible = and(isListed, buildVisibilityFilter(VIEWER_PLACEHOLDER, table));
+  const isCandidateVisible = sql`(select ${isVisible} from ${table} where ${eq(table.id, candidates.targetId)})`;
+  return {
+    selectNewestMatches: defineMatchQuery(
+      `${name}_newest`,
+      selectNewestDocuments,
+      isCandidateVisible,
+    ),
+    selectTokenMatches: defineMatchQuery(
+      `${name}_by_tokens`,
+      selectDocumentsByTokens,
+      isCandidateVisible,
+    ),
+    selectCardsByIds: definePreparedQuery(`${name}_cards`, (db) =>
+      selectCards(db).where(and(sql`${table.id} = any(${sql.placeholder('ids')})`, isVisible)),
+    ),
+  };
+};
+
+/** The pattern that the fewest of the newest documents contain. The longer one wins a tie. */
+export const selectRarestPattern = definePreparedQuery('select_rarest_pattern', (db) => {
+  const documentCount = sql`count(*) filter (where strpos(match_text, pattern) > 0)::int`;
+  return db
+    .select({ pattern: sql`pattern`, documentCount })
+    .from(sql`${patterns} left join ${selectNewestDocuments()} as documents on true`)
+    .groupBy(sql`pattern`)
+    .orderBy(documentCount, sql`octet_length(pattern) desc`)
+    .limit(1);
+});
