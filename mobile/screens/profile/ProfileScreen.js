@@ -18,6 +18,8 @@ const ProfileScreen = ({ navigation, route }) => {
   const { query, isOwn } = useProfile(id, placeholder);
   useContactUpdates();
 
+  // The menu stays after a 404, so that a member can report someone who has blocked them.
+  const authorName = (query.data ?? placeholder)?.displayName;
   const headerRight = isOwn ? (
     <IconButton
       icon="settings-outline"
@@ -25,11 +27,7 @@ const ProfileScreen = ({ navigation, route }) => {
       onPress={() => navigation.navigate('Settings')}
     />
   ) : (
-    query.data && (
-      <ContentMenu
-        target={{ type: 'user', id, authorId: id, authorName: query.data.displayName }}
-      />
-    )
+    <ContentMenu target={{ type: 'user', id, authorId: id, authorName }} />
   );
 
   return (

@@ -1,6 +1,6 @@
 import { computeDistanceM } from '@guzhi/contract/distance';
 import { MAX_CITY_DISTANCE_M } from '@guzhi/contract/people';
-import { useCallback } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -31,6 +31,12 @@ const CityPeople = ({ city }) => {
   const { position, isApproximate } = useViewerPosition();
   const isInCity = !isApproximate && computeDistanceM(position, city) <= MAX_CITY_DISTANCE_M;
   const origin = isInCity ? position : null;
+
+  // A new key on the list would also return to the top, but would reload the map.
+  const listRef = useRef(null);
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [criteria]);
 
   const renderMember = useCallback(
     ({ item }) => <MemberCard member={item} origin={origin} />,
@@ -74,6 +80,7 @@ const CityPeople = ({ city }) => {
     <>
       <PeopleFilters cityId={city.id} criteria={criteria} onChange={updateCriteria} />
       <PagedList
+        ref={listRef}
         query={membersQuery}
         onRefresh={cellsQuery.refetch}
         renderItem={renderMember}

@@ -1,6 +1,6 @@
 import { INDUSTRIES, INTERESTS } from '@guzhi/contract/users';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import ChipGroup from '../../../components/ChipGroup';
 import { spacing } from '../../../constants/theme';
@@ -38,7 +38,12 @@ const PeopleFilters = ({ cityId, criteria, onChange }) => {
   };
 
   return (
-    <View style={styles.row}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.row}
+      contentContainerStyle={styles.chips}
+    >
       {KEY_FILTERS.map(renderKeyFilter)}
       <FilterChip
         label={t('people.filters.school')}
@@ -47,18 +52,13 @@ const PeopleFilters = ({ cityId, criteria, onChange }) => {
         onChange={(school) => onChange({ school })}
         renderOptions={(selectValue) => <SchoolSearch cityId={cityId} onSelect={selectValue} />}
       />
-    </View>
+    </ScrollView>
   );
 };
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    paddingBottom: spacing.xs,
-  },
+  row: { flexGrow: 0, flexShrink: 0 },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
 });
 
 export default PeopleFilters;

@@ -21,6 +21,12 @@ describe('onboarding', () => {
     });
   });
 
+  it('completes for an account that starts suspended', async () => {
+    const user = await createTestUser(server, { displayName: null, status: 'suspended' });
+
+    expect((await user.api.patch('/me', { displayName: '小梅' })).status).toBe(200);
+  });
+
   it('is required before a write', async () => {
     const user = await createNewUser();
 

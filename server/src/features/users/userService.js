@@ -1,5 +1,6 @@
 import { computeDistanceM } from '@guzhi/contract/distance';
 import { CITY_CENTER_CELL_ID, MAX_CITY_DISTANCE_M } from '@guzhi/contract/people';
+import { isOnboarded } from '@guzhi/contract/users';
 
 import { runTransaction } from '../../db/transaction.js';
 import { ApiError, createSuspendedError } from '../../http/ApiError.js';
@@ -37,12 +38,16 @@ const getDerivedColumns = (user, changes) => {
 };
 
 export const updateMe = async (context, viewer, input) => {
-  if (viewer.status === 'suspended' && !Object.entries(input).every(isAllowedWhileSuspended)) {
+  // An account that starts suspended must still complete onboarding, to read and to appeal.
+  const isRestricted = viewer.status === 'suspended' && isOnboarded(viewer);
+  if (isRestricted && !Object.entries(input).every(isAllowedWhileSuspended)) {
     throw createSuspendedError();
   }
   const { avatarId, ...changes } = input;
   await runTransaction(context, async (tx) => {
     const user = await lockUser(tx.db, viewer.id);
+    // The account's deletion may have committed while this request waited for the lock.
+    if (user.status === 'deleted') throw new ApiError('unauthenticated', 'the account is deleted');
     await attachImage(tx, viewer, { type: 'user', id: viewer.id }, avatarId);
     if (changes.cityId) await requireCity(tx.db, changes.cityId);
     await updateUser(tx.db, viewer.id, { ...changes, ...getDerivedColumns(user, changes) });
