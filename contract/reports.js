@@ -20,6 +20,7 @@ export const reportFormSchema = z.object({
 
 export const createReportSchema = targetSchema.extend(reportFormSchema.shape);
 
+/** `isTargetHidden` is true when this report was the one that hid the target. */
 export const reportSchema = targetSchema
   .extend({
     id: idSchema,
@@ -27,6 +28,7 @@ export const reportSchema = targetSchema
     reason: z.enum(REPORT_REASONS),
     note: z.string().nullable(),
     state: z.enum(REPORT_STATES),
+    isTargetHidden: z.boolean(),
     createdAt: timestampSchema,
   })
   .meta({ id: 'Report' });

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentUser } from '../hooks/useCurrentUser';
+import { useSafetyActions } from '../hooks/useSafetyActions';
 import MenuButton from './MenuButton';
 
 /**
@@ -10,7 +11,8 @@ import MenuButton from './MenuButton';
 const ContentMenu = ({ target, actions = [], ownActions = [], ...buttonProps }) => {
   const { t } = useTranslation();
   const isOwn = useCurrentUser().id === target.authorId;
-  const menuActions = [...actions, ...(isOwn ? ownActions : [])].filter(Boolean);
+  const safetyActions = useSafetyActions(target);
+  const menuActions = [...actions, ...(isOwn ? ownActions : []), ...safetyActions].filter(Boolean);
   if (menuActions.length === 0) return null;
 
   return (

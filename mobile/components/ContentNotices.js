@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import HiddenNotice from './HiddenNotice';
 import Notice from './Notice';
 
 const ContentNotices = ({ content, style }) => {
@@ -8,9 +9,7 @@ const ContentNotices = ({ content, style }) => {
 
   return (
     <>
-      {isHidden && (
-        <Notice icon="eye-off" color="blue" text={t('common.notices.underReview')} style={style} />
-      )}
+      {isHidden && <HiddenNotice content={content} style={style} />}
       {content.hasScamWarning && (
         <Notice icon="warning" text={t('common.notices.scamWarning')} style={style} />
       )}

@@ -4,20 +4,20 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../constants/theme';
 import { useWriteAccess } from '../hooks/useWriteAccess';
 import Notice from './Notice';
-
-const ICONS = { offline: 'cloud-offline', suspended: 'lock-closed' };
+import SuspendedBanner from './SuspendedBanner';
 
 /** Says why the app is read-only. */
 const StatusBanner = () => {
   const { t } = useTranslation();
   const { reason } = useWriteAccess();
   if (!reason) return null;
+  if (reason === 'suspended') return <SuspendedBanner style={styles.banner} />;
 
   return (
     <Notice
       role="alert"
-      icon={ICONS[reason]}
-      text={t(`common.banners.${reason}`)}
+      icon="cloud-offline"
+      text={t('common.banners.offline')}
       style={styles.banner}
     />
   );

@@ -3,11 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import ListRow from '../../../components/ListRow';
 import RowGroup from '../../../components/RowGroup';
+import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import ContactsRow from '../../contacts/components/ContactsRow';
+import QueueRow from '../../moderation/components/QueueRow';
 
 const OwnProfileRows = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { role } = useCurrentUser();
 
   return (
     <RowGroup>
@@ -17,6 +20,7 @@ const OwnProfileRows = () => {
         onPress={() => navigation.navigate('EditProfile')}
       />
       <ContactsRow />
+      {role === 'moderator' && <QueueRow />}
     </RowGroup>
   );
 };

@@ -26,16 +26,18 @@ const isReportable = async (db, viewer, target) =>
   target.type === 'user' ||
   ((await isRowVisible(db, viewer, target)) && (await isRowVisible(db, viewer, target.link)));
 
+/** Returns whether it hid the target. */
 const hideIfThresholdReached = async (tx, target) => {
   const openReports = await selectOpenReports(tx.db, [target.id]);
   const countedReports = openReports.filter((report) => report.countsTowardHiding);
-  if (countedReports.length < AUTO_HIDE_REPORTER_COUNT) return;
+  if (countedReports.length < AUTO_HIDE_REPORTER_COUNT) return false;
 
   const [{ reason }] = countReasons(countedReports);
   const loggedAction = await logAction(tx, target, { action: 'auto_hide', reason });
   await hideTarget(tx, target, loggedAction);
   await notifyOfAction(tx, [target.authorId], 'content_under_review', loggedAction);
   await notifyOfAction(tx, await selectModeratorIds(tx.db), 'content_auto_hidden', loggedAction);
+  return true;
 };
 
 const saveReport = async (tx, target, values) => {
@@ -64,7 +66,9 @@ export const createReport = async (context, viewer, input) => {
     );
     // After an edit, a report that counts replaces the reporter's open one that did not.
     const isReplacement = countsTowardHiding && openReport?.countsTowardHiding === false;
-    if (openReport && !isReplacement) return findReport(tx.db, openReport.id);
+    if (openReport && !isReplacement) {
+      return { ...(await findReport(tx.db, openReport.id)), isTargetHidden: false };
+    }
     if (!canReport || target.isDeleted) throw createNotFoundError(target.type, target.id);
 
     await consumeRateLimit(tx, 'reports', viewer.id);
@@ -74,8 +78,8 @@ export const createReport = async (context, viewer, input) => {
       reporterId: viewer.id,
       countsTowardHiding,
     });
-    if (!moderationCase.hiddenBy) await hideIfThresholdReached(tx, target);
-    return findReport(tx.db, reportId);
+    const isTargetHidden = !moderationCase.hiddenBy && (await hideIfThresholdReached(tx, target));
+    return { ...(await findReport(tx.db, reportId)), isTargetHidden };
   });
 };
 

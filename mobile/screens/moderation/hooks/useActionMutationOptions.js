@@ -1,0 +1,32 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { createAction } from '../../../services/moderationApi';
+import { refreshAllQueries } from '../../../services/safetyCache';
+import { showToast } from '../../../utils/toast';
+
+// Losing to another moderator ends the task as well, so it is an outcome and not an error.
+const sendAction = async ({ targetType, targetId, version }, fields) => {
+  try {
+    await createAction({ targetType, targetId, version, ...fields });
+    return { isApplied: true };
+  } catch (error) {
+    if (error.code === 'already_resolved') return { isApplied: false };
+    throw error;
+  }
+};
+
+/** The options of a mutation that applies `action` to a queue item. It takes the form's fields. */
+export const useActionMutationOptions = (item, action) => {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+
+  return {
+    mutationFn: (fields) => sendAction(item, { action, ...fields }),
+    onSuccess: ({ isApplied }) => {
+      if (isApplied) showToast(t(`moderation.actions.${action}.done`));
+      else showToast(t('moderation.conflict'), 'info');
+      refreshAllQueries(queryClient);
+    },
+  };
+};

@@ -1,0 +1,28 @@
+import { refreshPagedQueries } from './pagedCache';
+import { CURRENT_USER_QUERY_KEY } from './queryClient';
+
+export const safetyKeys = {
+  blocks: ['safety', 'blocks'],
+  decisions: ['safety', 'decisions'],
+  suspension: ['safety', 'suspension'],
+};
+
+/** The ids of a user's posts and events whose detail screens are cached. */
+export const listCachedContentIds = (queryClient, userId) =>
+  queryClient
+    .getQueriesData({})
+    .map(([, data]) => data)
+    .filter((data) => (data?.author ?? data?.host)?.id === userId)
+    .map((data) => data.id);
+
+/**
+ * Empties every cached screen, and reloads those that are open. Removing one user's rows would not
+ * do: link previews, counts and cover photos do not name their author.
+ */
+export const resetContentQueries = (queryClient) =>
+  queryClient.resetQueries({
+    predicate: ({ queryKey }) => queryKey[0] !== CURRENT_USER_QUERY_KEY[0],
+  });
+
+/** For a change of visibility, which can affect any screen. */
+export const refreshAllQueries = (queryClient) => refreshPagedQueries(queryClient, []);
