@@ -130,6 +130,8 @@ export const MEMBER_PROFILES = {
     interests: ['volunteering', 'boardGames', 'music'],
     appearance: { style: 'short', hairColor: '#4a3226' },
   },
+  scammer: { displayName: '诚信小汇', language: 'zh', appearance: { style: 'short' } },
+  spammer: { displayName: '学霸助手Leo', language: 'zh', appearance: { style: 'parted' } },
 };
 
 export const getMemberEmail = (memberKey) => `${memberKey}@guzhi.example`;

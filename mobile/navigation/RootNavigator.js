@@ -6,6 +6,7 @@ import { useState } from 'react';
 
 import { colors } from '../constants/theme';
 import NotificationListener from '../screens/notifications/components/NotificationListener';
+import ModerationUpdates from '../screens/safety/components/ModerationUpdates';
 import { navigationRef } from './navigationRef';
 import PendingLinkOpener from './PendingLinkOpener';
 import RealtimeConnection from './RealtimeConnection';
@@ -37,6 +38,7 @@ const RootNavigator = ({ stage, pendingLink }) => {
         {isReady && stage === 'signedIn' && <PendingLinkOpener pendingLink={pendingLink} />}
         {isReady && stage === 'signedIn' && <NotificationListener />}
         {stage === 'signedIn' && <RealtimeConnection />}
+        {stage === 'signedIn' && <ModerationUpdates />}
       </BottomSheetModalProvider>
     </NavigationContainer>
   );

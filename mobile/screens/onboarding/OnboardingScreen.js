@@ -21,6 +21,8 @@ const OnboardingScreen = () => {
       }
       submitLabel={t('onboarding.submit')}
       onSubmit={submitForm}
+      // An account that starts suspended must still get in, to read and to appeal.
+      requiresWrite={false}
       isSubmitting={isSubmitting}
       error={error}
     >
