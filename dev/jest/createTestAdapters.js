@@ -52,11 +52,13 @@ const createDraftFiles = () => {
 };
 
 /** `displayPush` receives the `{title, body, onClick}` of each notification that is shown. */
-const createPushAdapters = () => {
+export const createPushAdapters = (initialPermissionStatus) => {
   const displayPush = jest.fn();
   return {
     displayPush,
-    createPushGateway: (options) => createFakePushGateway({ ...options, display: displayPush }),
+    createPushGateway: jest.fn((options) =>
+      createFakePushGateway({ ...options, display: displayPush, initialPermissionStatus }),
+    ),
   };
 };
 
