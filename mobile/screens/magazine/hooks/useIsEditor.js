@@ -1,0 +1,3 @@
+import { useCurrentUser } from '../../../hooks/useCurrentUser';
+
+export const useIsEditor = () => useCurrentUser().role === 'editor';
