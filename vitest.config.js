@@ -6,6 +6,7 @@ export default defineConfig({
       'contract/**/*.test.js',
       'server/**/*.test.js',
       'dev/*.test.js',
+      'bench/*.test.js',
       'dev/{server,sampleContent,illustrations}/**/*.test.js',
     ],
     globalSetup: 'server/test/globalSetup.js',

@@ -17,6 +17,7 @@ import { checkResponseContract } from './responseContract.js';
 
 export const TEST_ENV = {
   PORT: '0',
+  LISTEN_ADDRESS: '127.0.0.1',
   DATABASE_TIMEOUT_MS: '60000',
   PUBLIC_URL: 'https://guzhi.example',
   AUTH_SECRET: 'test-secret-with-at-least-32-characters',
