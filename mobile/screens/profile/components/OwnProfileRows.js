@@ -5,6 +5,7 @@ import ListRow from '../../../components/ListRow';
 import RowGroup from '../../../components/RowGroup';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import ContactsRow from '../../contacts/components/ContactsRow';
+import EditorDeskRow from '../../magazine/components/EditorDeskRow';
 import QueueRow from '../../moderation/components/QueueRow';
 
 const OwnProfileRows = () => {
@@ -20,6 +21,7 @@ const OwnProfileRows = () => {
         onPress={() => navigation.navigate('EditProfile')}
       />
       <ContactsRow />
+      {role === 'editor' && <EditorDeskRow />}
       {role === 'moderator' && <QueueRow />}
     </RowGroup>
   );
