@@ -2,6 +2,7 @@ import { buildShareUrl } from '@guzhi/contract/links';
 import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '../hooks/useAdapters';
+import SaveButton from '../screens/saved/components/SaveButton';
 import { copyText } from '../utils/clipboard';
 import { showErrorToast } from '../utils/toast';
 import MenuButton from './MenuButton';
@@ -21,7 +22,12 @@ const DetailActions = ({ target }) => {
     { label: t('common.copyLink'), icon: 'link-outline', onPress: () => copyText(url) },
   ];
 
-  return <MenuButton icon="share-outline" label={t('common.share')} actions={actions} />;
+  return (
+    <>
+      <SaveButton target={target} />
+      <MenuButton icon="share-outline" label={t('common.share')} actions={actions} />
+    </>
+  );
 };
 
 export default DetailActions;

@@ -1,13 +1,12 @@
-import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CONTENT_ICONS } from '../constants/contentTypes';
-import { colors, radii, spacing } from '../constants/theme';
+import { radii, spacing } from '../constants/theme';
 import { useOpenContent } from '../hooks/useOpenContent';
 import AppText from './AppText';
 import Card from './Card';
 import Icon from './Icon';
+import SummaryThumbnail from './SummaryThumbnail';
 
 const LinkPreviewCard = ({ preview }) => {
   const { t } = useTranslation();
@@ -16,9 +15,7 @@ const LinkPreviewCard = ({ preview }) => {
   if (!preview.isAvailable) {
     return (
       <Card style={styles.card}>
-        <View style={[styles.thumbnail, styles.unavailable]}>
-          <Icon name="eye-off-outline" size={22} color="textSecondary" />
-        </View>
+        <SummaryThumbnail summary={preview} />
         <AppText variant="small" color="textSecondary" style={styles.texts}>
           {t('common.contentUnavailable')}
         </AppText>
@@ -28,17 +25,7 @@ const LinkPreviewCard = ({ preview }) => {
 
   return (
     <Card onPress={() => openContent(preview)} style={styles.card}>
-      <View style={styles.thumbnail} aria-hidden>
-        {preview.imageUrl ? (
-          <Image
-            source={preview.imageUrl}
-            recyclingKey={preview.imageUrl}
-            style={StyleSheet.absoluteFill}
-          />
-        ) : (
-          <Icon name={CONTENT_ICONS[preview.type]} size={22} color="primary" />
-        )}
-      </View>
+      <SummaryThumbnail summary={preview} />
       <View style={styles.texts}>
         <AppText variant="caption" color="primary">
           {t(`common.contentTypes.${preview.type}`)}
@@ -60,16 +47,6 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     borderRadius: radii.md,
   },
-  thumbnail: {
-    width: 56,
-    height: 56,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.sm,
-    overflow: 'hidden',
-    backgroundColor: colors.primarySoft,
-  },
-  unavailable: { backgroundColor: colors.input },
   texts: { flex: 1 },
 });
 

@@ -7,6 +7,7 @@ import { useState } from 'react';
 import { colors } from '../constants/theme';
 import NotificationListener from '../screens/notifications/components/NotificationListener';
 import ModerationUpdates from '../screens/safety/components/ModerationUpdates';
+import SavedItemPrefetcher from '../screens/saved/components/SavedItemPrefetcher';
 import { navigationRef } from './navigationRef';
 import PendingLinkOpener from './PendingLinkOpener';
 import RealtimeConnection from './RealtimeConnection';
@@ -39,6 +40,7 @@ const RootNavigator = ({ stage, pendingLink }) => {
         {isReady && stage === 'signedIn' && <NotificationListener />}
         {stage === 'signedIn' && <RealtimeConnection />}
         {stage === 'signedIn' && <ModerationUpdates />}
+        {stage === 'signedIn' && <SavedItemPrefetcher />}
       </BottomSheetModalProvider>
     </NavigationContainer>
   );

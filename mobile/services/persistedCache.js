@@ -1,16 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { hashKey } from '@tanstack/react-query';
 
 import config from '../config';
+import { sortByPriority } from './cachePriority';
 import { selectFirstPage } from './pagedCache';
-import { CURRENT_USER_QUERY_KEY } from './queryClient';
 
 // Android cannot read an AsyncStorage row over 2 MB, and a UTF-16 unit takes at most 3 bytes there.
 const MAX_CACHE_LENGTH = 600_000;
 const MAX_CACHE_AGE_MS = 28 * 24 * 60 * 60 * 1000;
 const TOKEN_SUFFIX_LENGTH = 6;
-const CURRENT_USER_QUERY_HASH = hashKey(CURRENT_USER_QUERY_KEY);
 
 // The library's default drops a query whose last refetch failed, which is when its data is needed.
 const shouldDehydrateQuery = ({ state, meta }) =>
@@ -31,12 +29,8 @@ const reduceQuery = ({ queryKey, queryHash, queryType, state }) => ({
   },
 });
 
-// No screen can be drawn without the current user, so that query is kept before all others.
-const getPriority = ({ queryHash, state }) =>
-  queryHash === CURRENT_USER_QUERY_HASH ? Number.MAX_SAFE_INTEGER : state.dataUpdatedAt;
-
 const selectQueriesWithinLimit = (queries) => {
-  const candidates = queries.map(reduceQuery).sort((a, b) => getPriority(b) - getPriority(a));
+  const candidates = sortByPriority(queries).map(reduceQuery);
   const selectedQueries = [];
   let totalLength = 0;
   for (const query of candidates) {

@@ -3,6 +3,8 @@ import { AppState } from 'react-native';
 
 export const CURRENT_USER_QUERY_KEY = ['me'];
 export const HOME_QUERY_KEY = ['home'];
+export const RECENT_SEARCHES_QUERY_KEY = ['recentSearches'];
+export const SAVED_ITEMS_QUERY_KEY = ['savedItems'];
 
 const STALE_TIME_MS = 30_000;
 const MUTATION_GC_TIME_MS = 1000;

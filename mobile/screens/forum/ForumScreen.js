@@ -8,6 +8,7 @@ import FloatingButton from '../../components/FloatingButton';
 import Screen from '../../components/Screen';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useLocalizedName } from '../../hooks/useLocalizedName';
+import SearchButton from '../search/components/SearchButton';
 import PostFeed from './components/PostFeed';
 import TagFilter from './components/TagFilter';
 import { useTags } from './hooks/useTags';
@@ -45,7 +46,16 @@ const ForumScreen = ({ navigation, route: { params = {} } }) => {
   );
 
   return (
-    <Screen isTab title={t('forum.title')} headerRight={<CityChip />}>
+    <Screen
+      isTab
+      title={t('forum.title')}
+      headerRight={
+        <>
+          <CityChip />
+          <SearchButton type="post" />
+        </>
+      }
+    >
       <TagFilter tags={tagsQuery.data ?? []} selectedTag={tag} onChange={selectTag} />
       {/* A new key starts the feed at the top, where a post that was just published is. */}
       <PostFeed

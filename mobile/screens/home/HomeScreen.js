@@ -9,6 +9,7 @@ import Screen from '../../components/Screen';
 import { spacing } from '../../constants/theme';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import HomeSearchBar from '../search/components/HomeSearchBar';
 import CityButton from './components/CityButton';
 import HomeActions from './components/HomeActions';
 import HomeSections from './components/HomeSections';
@@ -30,6 +31,7 @@ const HomeScreen = () => {
         refreshControl={<AppRefreshControl refreshing={isRefreshing} onRefresh={refresh} />}
         contentContainerStyle={styles.content}
       >
+        <HomeSearchBar />
         {query.data && <ErrorNotice error={query.error} onRetry={refresh} style={styles.notice} />}
         <QueryView query={query} skeleton={<HomeSkeleton />}>
           {(home) => <HomeSections home={home} />}

@@ -5,6 +5,7 @@ import CityChip from '../../components/CityChip';
 import FloatingButton from '../../components/FloatingButton';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
+import SearchButton from '../search/components/SearchButton';
 import PlaceFilters from './components/PlaceFilters';
 import PlaceGrid from './components/PlaceGrid';
 import PlaceMap from './components/PlaceMap';
@@ -28,6 +29,7 @@ const PlacesScreen = ({ navigation }) => {
   const headerRight = (
     <>
       <CityChip />
+      <SearchButton type="place" />
       <IconButton
         icon={isMapSelected ? 'grid-outline' : 'map-outline'}
         label={t(isMapSelected ? 'places.showList' : 'places.showMap')}

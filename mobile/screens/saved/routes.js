@@ -1,1 +1,3 @@
-export default {};
+import SavedScreen from './SavedScreen';
+
+export default { Saved: SavedScreen };

@@ -5,6 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import Icon from '../../../components/Icon';
+import MatchedTitle from '../../../components/search/MatchedTitle';
+import MatchSnippet from '../../../components/search/MatchSnippet';
 import { radii, spacing } from '../../../constants/theme';
 import { useOpenContent } from '../../../hooks/useOpenContent';
 import { formatDate } from '../../../utils/dates';
@@ -14,7 +16,7 @@ import EventBadge from './EventBadge';
 import EventCover from './EventCover';
 
 /** A list row, or with `isTile` a fixed-width card for a carousel. */
-const EventCard = ({ event, isTile = false }) => {
+const EventCard = ({ event, match, isTile = false }) => {
   const { t } = useTranslation();
   const openContent = useOpenContent();
   const zoneLabel = useZoneLabel(event);
@@ -28,7 +30,7 @@ const EventCard = ({ event, isTile = false }) => {
       <EventCover event={event} style={isTile ? styles.tileCover : styles.rowCover} />
       <View style={[styles.summary, isTile ? styles.tileSummary : styles.rowSummary]}>
         <AppText variant="subheading" numberOfLines={2}>
-          {event.title}
+          <MatchedTitle text={event.title} match={match} />
         </AppText>
         <View style={styles.time}>
           <AppText
@@ -49,6 +51,7 @@ const EventCard = ({ event, isTile = false }) => {
             {event.venue}
           </AppText>
         </View>
+        <MatchSnippet match={match} />
         <View style={styles.footer}>
           <View style={styles.fact}>
             <Icon name="people-outline" size={14} color="textSecondary" />

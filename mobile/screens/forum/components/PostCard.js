@@ -9,6 +9,8 @@ import Card from '../../../components/Card';
 import ContentNotices from '../../../components/ContentNotices';
 import Icon from '../../../components/Icon';
 import MediaPreview from '../../../components/media/MediaPreview';
+import MatchedTitle from '../../../components/search/MatchedTitle';
+import MatchSnippet from '../../../components/search/MatchSnippet';
 import Touchable from '../../../components/Touchable';
 import { sizes, spacing } from '../../../constants/theme';
 import { useOpenContent } from '../../../hooks/useOpenContent';
@@ -18,7 +20,8 @@ import TagLinks from './TagLinks';
 // A preview can end in the middle of a URL, so this accepts any run of printable ASCII.
 const URL_PATTERN = new RegExp(`(https?|${APP_SCHEME})://[!-~]*`, 'gi');
 
-const PostCard = ({ post }) => {
+/** A search result has a `match`, and leaves out the photo so that more results fit. */
+const PostCard = ({ post, match }) => {
   const { t } = useTranslation();
   const openContent = useOpenContent();
   const openPost = () => openContent({ type: 'post', id: post.id });
@@ -36,18 +39,21 @@ const PostCard = ({ post }) => {
         <Touchable onPress={openPost} style={[styles.section, styles.texts]}>
           {post.title && (
             <AppText variant="subheading" numberOfLines={2}>
-              {post.title}
+              <MatchedTitle text={post.title} match={match} />
             </AppText>
           )}
-          <AppText
-            variant={post.title ? 'small' : 'body'}
-            color={post.title ? 'textSecondary' : 'text'}
-            numberOfLines={post.title ? 2 : 4}
-          >
-            {post.bodyPreview.replace(URL_PATTERN, t('forum.linkInPreview'))}
-          </AppText>
+          {match?.snippet?.source !== 'post' && (
+            <AppText
+              variant={post.title ? 'small' : 'body'}
+              color={post.title ? 'textSecondary' : 'text'}
+              numberOfLines={post.title ? 2 : 4}
+            >
+              {post.bodyPreview.replace(URL_PATTERN, t('forum.linkInPreview'))}
+            </AppText>
+          )}
+          <MatchSnippet match={match} />
         </Touchable>
-        {post.mediaCount > 0 && (
+        {!match && post.mediaCount > 0 && (
           <View style={styles.media}>
             <MediaPreview
               media={post.media}

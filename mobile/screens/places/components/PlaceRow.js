@@ -3,12 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import Icon from '../../../components/Icon';
+import MatchedTitle from '../../../components/search/MatchedTitle';
+import MatchSnippet from '../../../components/search/MatchSnippet';
 import { radii, spacing } from '../../../constants/theme';
 import { useLocalizedName } from '../../../hooks/useLocalizedName';
 import PlaceCover from './PlaceCover';
 import RatingLabel from './RatingLabel';
 
-const PlaceRow = ({ place, onPress }) => {
+const PlaceRow = ({ place, match, onPress }) => {
   const getLocalizedName = useLocalizedName();
 
   return (
@@ -16,12 +18,15 @@ const PlaceRow = ({ place, onPress }) => {
       <PlaceCover place={place} iconSize={26} style={styles.cover} />
       <View style={styles.texts}>
         <AppText variant="subheading" numberOfLines={2}>
-          {getLocalizedName(place)}
+          <MatchedTitle text={getLocalizedName(place)} match={match} />
         </AppText>
         <RatingLabel place={place} />
-        <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-          {place.address}
-        </AppText>
+        {match?.snippet?.source !== 'place' && (
+          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+            {place.address}
+          </AppText>
+        )}
+        <MatchSnippet match={match} />
       </View>
       {onPress && <Icon name="chevron-forward" size={18} color="textSecondary" />}
     </Card>

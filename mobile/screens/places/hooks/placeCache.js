@@ -10,6 +10,7 @@ export const placeKeys = {
   markers: ['places', 'markers'],
   reviews: ['places', 'reviews'],
   place: (id) => ['places', 'detail', id],
+  placeReviews: (placeId) => ['places', 'reviews', { placeId }],
   ownReview: (placeId) => ['places', 'ownReview', placeId],
 };
 
@@ -23,7 +24,9 @@ export const findPlaceCard = (queryClient, id) =>
 /** Updates the cards in place, so that a list keeps its scroll position. */
 export const updatePlaceCards = (queryClient, place) =>
   updateCachedItem(queryClient, placeKeys.lists, place.id, (card) => ({
-    ...Object.fromEntries(Object.keys(card).map((field) => [field, place[field]])),
+    ...Object.fromEntries(
+      Object.keys(card).map((field) => [field, field in place ? place[field] : card[field]]),
+    ),
     photos: [...place.photos, ...place.reviewPhotos].slice(0, 1),
   }));
 

@@ -13,7 +13,7 @@ import { placeKeys, storeOwnReview } from './placeCache';
 
 export const usePlaceReviews = (placeId) =>
   usePagedQuery({
-    queryKey: [...placeKeys.reviews, { placeId }],
+    queryKey: placeKeys.placeReviews(placeId),
     fetchPage: ({ cursor, signal }) => getPlaceReviews(placeId, { cursor }, { signal }),
   });
 

@@ -20,6 +20,11 @@ const OwnProfileRows = () => {
         title={t('profile.edit')}
         onPress={() => navigation.navigate('EditProfile')}
       />
+      <ListRow
+        icon="bookmark-outline"
+        title={t('saved.title')}
+        onPress={() => navigation.navigate('Saved')}
+      />
       <ContactsRow />
       {role === 'editor' && <EditorDeskRow />}
       {role === 'moderator' && <QueueRow />}
