@@ -4,17 +4,17 @@ import { createDirectoryStorage } from './directoryStorage.js';
 import { ffmpegVideoProcessor } from './ffmpegVideoProcessor.js';
 import { createGoogleIdentityProvider } from './googleIdentityProvider.js';
 import { createLogger } from './logger.js';
+import { createS3Storage } from './s3Storage.js';
 import { createSmtpMailer } from './smtpMailer.js';
 
 export const createAdapters = (config) => {
-  const { databaseUrl, databasePoolSize: poolSize } = config;
   const logger = createLogger(config.logLevel);
   return {
     logger,
-    db: createDatabase(createPool({ databaseUrl, poolSize, logger })),
+    db: createDatabase(createPool({ config, logger }, { max: config.databasePoolSize })),
     clock: { now: () => new Date() },
     mailer: createSmtpMailer(config),
-    storage: createDirectoryStorage(config.mediaDirectory),
+    storage: config.s3 ? createS3Storage(config.s3) : createDirectoryStorage(config.mediaDirectory),
     videoProcessor: ffmpegVideoProcessor,
     identityProviders: {
       apple: config.apple && createAppleIdentityProvider(config.apple, logger),

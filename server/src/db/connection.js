@@ -2,12 +2,25 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 5000;
+// Frees the row locks of a process that has lost its network in a transaction.
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
-export const createPool = ({ databaseUrl, poolSize, logger }) => {
+/** `timeoutMs` bounds the wait for a connection, and each query. Other options go to `pg.Pool`. */
+export const createPool = (
+  { config, logger },
+  { timeoutMs = config.databaseTimeoutMs, ...poolOptions },
+) => {
   const pool = new pg.Pool({
-    connectionString: databaseUrl,
-    max: poolSize,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    connectionString: config.databaseUrl,
+    connectionTimeoutMillis: timeoutMs,
+    // The first ends this process's wait, and the second ends the database's work.
+    query_timeout: timeoutMs,
+    statement_timeout: timeoutMs,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    ...poolOptions,
   });
   // Without these listeners, a dropped connection is an uncaught exception.
   const logError = (error) => logger.warn({ error }, 'database connection lost');

@@ -1,4 +1,7 @@
+import { sql } from 'drizzle-orm';
+
 import { createDatabase } from './connection.js';
+import { DatabaseConnectionError, isDatabaseUnavailable } from './databaseErrors.js';
 
 // One Drizzle instance a connection, so that prepared queries are also reused in transactions.
 const connectionDatabases = new WeakMap();
@@ -8,17 +11,41 @@ const getConnectionDatabase = (client) => {
   return connectionDatabases.get(client);
 };
 
+const acquireConnection = (pool) =>
+  pool.connect().catch((cause) => {
+    throw new DatabaseConnectionError('no database connection is available', { cause });
+  });
+
+const tryRollback = (client) =>
+  client.query('rollback').then(
+    () => true,
+    () => false,
+  );
+
 /**
  * Calls `callback(tx)` in a transaction. `tx` is a copy of `context` whose `db` is the transaction.
  * `tx.runAfterCommit(fn)` defers an effect that cannot roll back, such as a socket event.
  */
 export const runTransaction = async (context, callback) => {
   const commitCallbacks = [];
-  const client = await context.db.$client.connect();
+  const client = await acquireConnection(context.db.$client);
   const db = getConnectionDatabase(client);
   const tx = { ...context, db, runAfterCommit: (fn) => commitCallbacks.push(fn) };
 
-  const result = await db.transaction(() => callback(tx)).finally(() => client.release());
+  let result;
+  let isConnectionReusable = true;
+  try {
+    await db.execute(sql`begin`);
+    result = await callback(tx);
+    await db.execute(sql`commit`);
+  } catch (error) {
+    // On a hung connection, ROLLBACK would wait for a second timeout. Closing it also rolls back.
+    isConnectionReusable = !isDatabaseUnavailable(error) && (await tryRollback(client));
+    throw error;
+  } finally {
+    client.release(!isConnectionReusable);
+  }
+
   for (const commitCallback of commitCallbacks) commitCallback();
   return result;
 };

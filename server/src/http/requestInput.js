@@ -2,6 +2,7 @@ import { describeIssue } from '@guzhi/contract/fieldErrors';
 import getRawBody from 'raw-body';
 
 import { ApiError, createInputError } from './ApiError.js';
+import { runWithBodyTimeout } from './httpServer.js';
 
 export const parseInput = (schema, input) => {
   const result = schema.safeParse(input, { reportInput: true });
@@ -18,7 +19,9 @@ export const parseInput = (schema, input) => {
 export const readJsonBody = async (request, maxBytes) => {
   try {
     const length = request.headers['content-length'];
-    const text = await getRawBody(request, { length, limit: maxBytes, encoding: true });
+    const text = await runWithBodyTimeout(request, () =>
+      getRawBody(request, { length, limit: maxBytes, encoding: true }),
+    );
     return JSON.parse(text || '{}');
   } catch (error) {
     if (error.type === 'entity.too.large') {

@@ -1,8 +1,18 @@
+import { EventEmitter, once } from 'node:events';
+import { setTimeout as delay } from 'node:timers/promises';
+
 import { Logger, run } from 'graphile-worker';
 
 import { describeError } from '../adapters/logger.js';
-import { createPool } from '../db/connection.js';
+import { createDatabase, createPool } from '../db/connection.js';
+import { startLeaseRenewal } from './runnerLease.js';
 import { CRONTAB, TASKS } from './tasks.js';
+
+// One connection listens for new jobs. The others fetch jobs, record results and renew the lease.
+const QUEUE_POOL_SIZE = 3;
+// No request waits for a task, and a clean-up can delete many rows.
+const TASK_QUERY_TIMEOUT_MS = 5 * 60_000;
+const RESTART_DELAY_MS = 1000;
 
 const bindTask = (context, taskName, task) => async (payload) => {
   try {
@@ -23,20 +33,63 @@ export const createRunnerOptions = (context) => ({
   }),
 });
 
-export const startJobRunner = async (context) => {
-  const { databaseUrl, jobConcurrency } = context.config;
-  // The extra connection listens for new jobs.
-  const pool = createPool({ databaseUrl, poolSize: jobConcurrency + 1, logger: context.logger });
+/** Runs jobs until `stopRequest` resolves or a query of the queue fails. */
+const runJobs = async (context, queuePool, stopRequest) => {
+  const events = new EventEmitter();
+  const poolCreation = once(events, 'pool:create');
+  // A failed fetch may have locked a job, which is unlocked only when this runner's lease ends.
+  const fetchFailure = once(events, 'worker:getJob:error');
   const runner = await run({
     ...createRunnerOptions(context),
-    pgPool: pool,
-    concurrency: jobConcurrency,
+    events,
+    pgPool: queuePool,
+    concurrency: context.config.jobConcurrency,
     crontab: CRONTAB,
+    // With batches, a failure to record a result ends the runner. Without, it ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   });
+
+  const [{ workerPool }] = await poolCreation;
+  const stopLeaseRenewal = startLeaseRenewal(
+    createDatabase(queuePool),
+    context.logger,
+    workerPool.id,
+  );
+  try {
+    await Promise.race([stopRequest, fetchFailure, runner.promise]);
+  } finally {
+    await Promise.allSettled([runner.stop(), runner.promise]);
+    stopLeaseRenewal();
+  }
+};
+
+/** Runs jobs, and starts again after a database outage. `stop` waits for the running jobs. */
+export const startJobRunner = (context) => {
+  const { config, logger } = context;
+  const queuePool = createPool(context, { max: QUEUE_POOL_SIZE });
+  const taskPool = createPool(context, {
+    max: config.jobConcurrency,
+    timeoutMs: TASK_QUERY_TIMEOUT_MS,
+  });
+  const taskContext = { ...context, db: createDatabase(taskPool) };
+  const stopController = new AbortController();
+  const stopRequest = once(stopController.signal, 'abort');
+
+  const runUntilStopped = async () => {
+    while (!stopController.signal.aborted) {
+      await runJobs(taskContext, queuePool, stopRequest).catch((error) => {
+        logger.error({ error }, 'job runner failed');
+      });
+      await Promise.race([stopRequest, delay(RESTART_DELAY_MS)]);
+    }
+  };
+  const completion = runUntilStopped();
+
   return {
     stop: async () => {
-      await runner.stop();
-      await pool.end();
+      stopController.abort();
+      await completion;
+      await Promise.all([queuePool.end(), taskPool.end()]);
     },
   };
 };

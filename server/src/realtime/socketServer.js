@@ -1,53 +1,55 @@
-import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
 
-import { createPool } from '../db/connection.js';
 import { authenticateToken } from '../features/auth/sessionService.js';
 import { addEventSubscriptionListeners } from '../features/events/eventRealtime.js';
 import { readBearerToken } from '../http/access.js';
 import { ApiError } from '../http/ApiError.js';
 import { getSessionRoom, getUserRoom } from './rooms.js';
+import { startSocketAdapter } from './socketAdapter.js';
 
-// One connection listens and one publishes, which keeps a process's events in order.
-const ADAPTER_POOL_SIZE = 2;
 const MAX_CLIENT_MESSAGE_BYTES = 4096;
 
+const readToken = ({ handshake: { auth, headers } }) =>
+  typeof auth.token === 'string' ? auth.token : readBearerToken(headers.authorization);
+
 const authenticateSocket = (context) => async (socket, next) => {
-  const { auth, headers } = socket.handshake;
-  const token =
-    typeof auth.token === 'string' ? auth.token : readBearerToken(headers.authorization);
   try {
-    socket.data.viewer = await authenticateToken(context, token);
+    socket.data.viewer = await authenticateToken(context, readToken(socket));
     next();
   } catch (error) {
     next(new Error(error instanceof ApiError ? error.code : 'service_unavailable'));
   }
 };
 
-export const createSocketServer = (context) => {
-  const { config, logger } = context;
-  // A pool of its own, so that events do not wait behind a burst of requests.
-  const pool = createPool({ databaseUrl: config.databaseUrl, poolSize: ADAPTER_POOL_SIZE, logger });
-  const errorHandler = (error) => logger.warn({ error }, 'socket adapter failed');
-  const io = new Server({
-    adapter: createAdapter(pool, { errorHandler }),
-    maxHttpBufferSize: MAX_CLIENT_MESSAGE_BYTES,
-    serveClient: false,
-  });
+/** The app then connects again, which checks its session and refetches its data. */
+const forceReconnection = (socket) => socket.conn.close();
+
+const handleConnection = (context, socket) => {
+  const { viewer } = socket.data;
+  socket.join([getUserRoom(viewer.id), getSessionRoom(viewer.sessionId)]);
+  addEventSubscriptionListeners(context, socket);
+  // A sign-out during the handshake found no socket in the session's room.
+  authenticateToken(context, readToken(socket)).catch(() => forceReconnection(socket));
+};
+
+/** `io` can still emit after `io.close()`, until `closePools()`. */
+export const startSocketServer = async (context) => {
+  const io = new Server({ maxHttpBufferSize: MAX_CLIENT_MESSAGE_BYTES, serveClient: false });
+  const { onReconnect, closePools } = await startSocketAdapter(context, io);
 
   io.use(authenticateSocket(context));
-  io.on('connection', (socket) => {
-    const { viewer } = socket.data;
-    socket.join([getUserRoom(viewer.id), getSessionRoom(viewer.sessionId)]);
-    addEventSubscriptionListeners(context, socket);
-  });
+  io.on('connection', (socket) => handleConnection(context, socket));
+  onReconnect(() => io.of('/').sockets.forEach(forceReconnection));
+  return { io, closePools };
+};
 
-  return {
-    io,
-    /** Also closes the attached HTTP server, after its requests in flight. */
-    close: async () => {
-      await io.close();
-      await pool.end();
-    },
+/** For a process without clients: `io` emits to the clients of the other processes. */
+export const startSocketPublisher = async (context) => {
+  const io = new Server();
+  const { closePools } = await startSocketAdapter(context, io);
+  const close = async () => {
+    io.of('/').adapter.close();
+    await closePools();
   };
+  return { io, close };
 };

@@ -30,18 +30,25 @@ export const deleteMediaFiles = async ({ storage }, { keys }) => {
 export const enqueueFileDeletion = (db, keys, jobOptions) =>
   enqueueJob(db, 'deleteMediaFiles', { keys }, jobOptions);
 
-export const reportStorageError = (logger, error) => {
-  logger.error({ error }, 'media storage failed');
-  return new ApiError('service_unavailable', 'media storage is full or unavailable');
+/** Calls `operation(storage)`, and turns its failure into a 503. */
+export const runStorageOperation = async ({ storage, logger }, operation) => {
+  try {
+    return await operation(storage);
+  } catch (error) {
+    logger.error({ error }, 'media storage failed');
+    throw new ApiError('service_unavailable', 'media storage is full or unavailable');
+  }
 };
 
-const writeFiles = async ({ storage, logger }, pathsByKey) => {
+const writeFiles = async (storage, pathsByKey) => {
   try {
-    for (const [key, filePath] of Object.entries(pathsByKey))
+    for (const [key, filePath] of Object.entries(pathsByKey)) {
       await storage.writeFile(key, filePath);
+    }
   } catch (error) {
-    await Promise.allSettled(Object.keys(pathsByKey).map((key) => storage.deleteFile(key)));
-    throw reportStorageError(logger, error);
+    // Not awaited: hung storage would double the request's wait. The queued job deletes them too.
+    Promise.allSettled(Object.keys(pathsByKey).map((key) => storage.deleteFile(key)));
+    throw error;
   }
 };
 
@@ -55,7 +62,7 @@ export const storeFiles = async (context, pathsByKey, saveKeys) => {
   const runAt = addMilliseconds(context.clock.now(), DAY_MS);
   await enqueueFileDeletion(context.db, keys, { jobKey, runAt });
 
-  await writeFiles(context, pathsByKey);
+  await runStorageOperation(context, (storage) => writeFiles(storage, pathsByKey));
   await runTransaction(context, async (tx) => {
     await saveKeys(tx);
     await removeJob(tx.db, jobKey);

@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 
 import { ApiError } from '../../http/ApiError.js';
+import { runWithBodyTimeout } from '../../http/httpServer.js';
 import { consumeRateLimit } from '../rateLimits/rateLimitService.js';
 import { detectMediaType } from './detectMediaType.js';
 import { processImage } from './imageProcessing.js';
-import { createMediaKey, downloadFile, reportStorageError, storeFiles } from './mediaFiles.js';
+import { createMediaKey, downloadFile, runStorageOperation, storeFiles } from './mediaFiles.js';
 import { findMedia, insertMedia } from './mediaQueries.js';
 import { formatMedia } from './mediaViews.js';
 import { receiveUpload } from './receiveUpload.js';
@@ -43,16 +44,12 @@ export const uploadMedia = async (context, viewer, request) => {
   // Zero bytes: refuses a user who is already over the limit before the body is read.
   await consumeRateLimit(context, 'uploadBytes', viewer.id, 0);
 
-  try {
-    return await runInTemporaryDirectory(async (directory) => {
-      const filePath = path.join(directory, 'upload');
-      const byteCount = await receiveUpload(request, filePath);
-      await consumeRateLimit(context, 'uploadBytes', viewer.id, byteCount);
-      return createMediaFromFile(context, viewer.id, filePath);
-    });
-  } catch (error) {
-    throw error.code === 'ENOSPC' ? reportStorageError(context.logger, error) : error;
-  }
+  return runInTemporaryDirectory(async (directory) => {
+    const filePath = path.join(directory, 'upload');
+    const byteCount = await runWithBodyTimeout(request, () => receiveUpload(request, filePath));
+    await consumeRateLimit(context, 'uploadBytes', viewer.id, byteCount);
+    return createMediaFromFile(context, viewer.id, filePath);
+  });
 };
 
 /** Makes a new upload from one of the viewer's images, because an upload has only one target. */
@@ -65,8 +62,10 @@ export const copyImage = async (context, viewer, mediaId) => {
 
   const { type, key, thumbKey, blurhash, width, height } = row;
   return runInTemporaryDirectory(async (directory) => {
-    const filePath = await downloadFile(context.storage, key, directory);
-    const thumbPath = await downloadFile(context.storage, thumbKey, directory);
+    const [filePath, thumbPath] = await runStorageOperation(context, async (storage) => [
+      await downloadFile(storage, key, directory),
+      await downloadFile(storage, thumbKey, directory),
+    ]);
     return saveMedia(context, viewer.id, type, { filePath, thumbPath, blurhash, width, height });
   });
 };

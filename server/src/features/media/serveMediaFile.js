@@ -3,7 +3,7 @@ import { finished } from 'node:stream';
 import { getMimeType } from 'hono/utils/mime';
 
 import { createNotFoundError } from '../../http/ApiError.js';
-import { MEDIA_KEY_PATTERN } from './mediaFiles.js';
+import { MEDIA_KEY_PATTERN, runStorageOperation } from './mediaFiles.js';
 
 const FILE_HEADERS = {
   'Accept-Ranges': 'bytes',
@@ -21,16 +21,20 @@ const parseSingleRange = (header, byteCount) => {
   return undefined;
 };
 
-const openBody = async (c, storage, key, range) => {
+const openBody = async (context, c, key, range) => {
   if (c.req.method === 'HEAD') return null;
-  const stream = await storage.openReadStream(key, range);
+  const stream = await runStorageOperation(context, (storage) =>
+    storage.openReadStream(key, range),
+  );
   // A player drops its connection at each seek.
   finished(c.env.outgoing, () => stream.destroy());
   return ReadableStream.from(stream);
 };
 
-export const serveMediaFile = async ({ storage }, c, key) => {
-  const byteCount = MEDIA_KEY_PATTERN.test(key) ? await storage.getByteCount(key) : null;
+export const serveMediaFile = async (context, c, key) => {
+  const byteCount = MEDIA_KEY_PATTERN.test(key)
+    ? await runStorageOperation(context, (storage) => storage.getByteCount(key))
+    : null;
   if (byteCount === null) throw createNotFoundError('media file', key);
 
   const range = parseSingleRange(c.req.header('range') ?? '', byteCount);
@@ -38,7 +42,7 @@ export const serveMediaFile = async ({ storage }, c, key) => {
     return c.body(null, 416, { 'Content-Range': `bytes */${byteCount}` });
   }
 
-  return c.body(await openBody(c, storage, key, range), range ? 206 : 200, {
+  return c.body(await openBody(context, c, key, range), range ? 206 : 200, {
     ...FILE_HEADERS,
     'Content-Type': getMimeType(key),
     'Content-Length': String(range ? range.end - range.start + 1 : byteCount),

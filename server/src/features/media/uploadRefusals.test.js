@@ -142,7 +142,7 @@ test('returns 503 and deletes the image when storage fails on its thumbnail', as
     .mockRejectedValueOnce(new Error('ENOSPC'));
 
   expect((await uploadFile(uploader, jpegBytes)).status).toBe(503);
-  expect(await listStoredKeys(server)).toEqual(expectedKeys);
+  await expect.poll(() => listStoredKeys(server), { timeout: 30_000 }).toEqual(expectedKeys);
 });
 
 test.each([
