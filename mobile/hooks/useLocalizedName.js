@@ -1,24 +1,24 @@
+import { getLocaleTag } from '@guzhi/contract/common';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getCurrentLocale } from '../locales/i18n';
+
+// A place has no ZhHant field: its name stays as the member typed it.
 const FIELD_SUFFIXES = {
   en: ['En', 'Zh'],
   'zh-Hans': ['Zh', 'En'],
   'zh-Hant': ['ZhHant', 'Zh', 'En'],
 };
 
-const resolveLanguageTag = (language, interfaceTag) => {
-  if (language === 'en') return 'en';
-  return language === 'zh' && interfaceTag === 'en' ? 'zh-Hans' : interfaceTag;
-};
-
 /**
- * Returns `getLocalizedName(record, field = 'name')`, which reads `<field>Zh` or `<field>En` and
- * falls back to the other. `language` overrides the interface language.
+ * Returns `getLocalizedName(record, field = 'name')`, which reads `<field>Zh`, `<field>ZhHant` or
+ * `<field>En` and falls back to another. `language` overrides the interface language.
  */
 export const useLocalizedName = (language) => {
   const { i18n } = useTranslation();
-  const suffixes = FIELD_SUFFIXES[resolveLanguageTag(language, i18n.language)];
+  const localeTag = language ? getLocaleTag({ ...getCurrentLocale(), language }) : i18n.language;
+  const suffixes = FIELD_SUFFIXES[localeTag];
 
   return useCallback(
     (record, field = 'name') =>

@@ -8,6 +8,7 @@ import { initReactI18next } from 'react-i18next';
 
 import en from './en';
 import zhHans from './zh-Hans';
+import zhHant from './zh-Hant';
 
 const CHINESE_TAG = /^(zh|yue)\b/;
 const TRADITIONAL_TAG = /^(zh|yue)-(Hant|TW|HK|MO)\b/;
@@ -26,9 +27,13 @@ let currentLocale = getDeviceLocale();
 const i18n = createInstance();
 
 i18n.use(initReactI18next).init({
-  resources: { en: { translation: en }, 'zh-Hans': { translation: zhHans } },
+  resources: {
+    en: { translation: en },
+    'zh-Hans': { translation: zhHans },
+    'zh-Hant': { translation: zhHant },
+  },
   lng: getLocaleTag(currentLocale),
-  fallbackLng: { 'zh-Hant': ['zh-Hans'], default: ['en'] },
+  fallbackLng: 'en',
   interpolation: { escapeValue: false },
   initAsync: false,
 });

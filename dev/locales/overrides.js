@@ -1,0 +1,57 @@
+/** Simplified words for which OpenCC picks the wrong characters or a computing term. */
+const CORRECTIONS = {
+  // OpenCC writes 登出, "sign out", for "delete the account".
+  注销: '註銷',
+  回复: '回覆',
+  发布: '發佈',
+  发送: '傳送',
+  微信号: '微信號',
+  权限: '權限',
+  审核: '審核',
+  审核队列: '待審清單',
+  类型: '類型',
+  菜单里: '選單裡',
+  尽快: '儘快',
+  马里: '馬利',
+  台: '台',
+  账: '帳',
+  '“': '「',
+  '”': '」',
+};
+
+/** Words that are replaced with one that readers from Hong Kong and Taiwan both know. */
+const VOCABULARY = {
+  用户: '用戶',
+  查看: '查看',
+  当前: '目前',
+  获取: '取得',
+  丢失: '遺失',
+  超时: '逾時',
+  应用: '應用程式',
+  崩溃: '當機',
+  邮箱: '電郵',
+  邮编: '郵遞區號',
+  手机号: '手機號碼',
+  手机号码: '手機號碼',
+  退出登录: '登出',
+  确认退出: '確認登出',
+  '通过 Google': '透過 Google',
+  帖子: '貼文',
+  条帖子: '篇貼文',
+  第一帖: '第一篇貼文',
+  发帖: '發文',
+  点评: '評論',
+  拉黑: '封鎖',
+  黑名单: '封鎖名單',
+  刷屏: '洗版',
+  踩坑: '踩雷',
+  搭子: '同伴',
+  徒步: '遠足',
+  加粗: '粗體',
+  下划线: '底線',
+  夏令时: '夏令時間',
+  科技互联网: '資訊科技',
+  澳大利亚: '澳洲',
+};
+
+export const OVERRIDES = { ...CORRECTIONS, ...VOCABULARY };
