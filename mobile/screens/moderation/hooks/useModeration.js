@@ -3,8 +3,6 @@ import { useQuery } from '@tanstack/react-query';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import { getLog, getQueue, getQueueItem } from '../../../services/moderationApi';
 
-export const QUEUE_QUERY_KEY = ['moderation', 'queue'];
-
 // Hidden content must not be stored on the phone, and other moderators change it at any time.
 const QUERY_OPTIONS = { meta: { isTransient: true }, staleTime: 0 };
 
@@ -12,7 +10,7 @@ export const getTargetId = (item) => item.targetId;
 
 export const useQueue = () =>
   usePagedQuery({
-    queryKey: QUEUE_QUERY_KEY,
+    queryKey: ['moderation', 'queue'],
     fetchPage: ({ cursor, signal }) => getQueue({ cursor }, { signal }),
     getItemKey: getTargetId,
     ...QUERY_OPTIONS,

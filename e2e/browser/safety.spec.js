@@ -1,0 +1,85 @@
+import { requireSuccess } from '@guzhi/dev/apiClient.js';
+
+import { createUser } from '../support/backend.js';
+import { expect, test } from './support/fixtures.js';
+
+const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+
+test('reports a post with a scam warning, then blocks its author', async ({
+  page,
+  t,
+  language,
+  openApp,
+  captureScreen,
+}) => {
+  const viewer = await createUser({ language });
+  const { cityId } = viewer;
+  const author = await createUser({ cityId, displayName: '诚信小汇' });
+  await requireSuccess(
+    author.api.post('/posts', { cityId, title: '长期出加币', body: '个人换汇，比银行划算。' }),
+  );
+  const postCard = page.getByRole('button', { name: '长期出加币' });
+  await openApp(viewer);
+  await page.getByRole('tab', { name: t('home.tabs.forum') }).click();
+  await postCard.click();
+
+  await getButton(page, t('common.more')).click();
+  await captureScreen('content-menu');
+  await getButton(page, t('safety.report.action')).click();
+  await page.getByRole('radio', { name: t('safety.reasons.scam') }).click();
+  await captureScreen('report');
+  await getButton(page, t('safety.report.submit')).click();
+
+  await getButton(page, t('common.more')).click();
+  await getButton(page, t('safety.block.action')).click();
+  await getButton(page, t('safety.block.confirm')).click();
+  await expect(page.getByRole('tab', { name: t('home.tabs.forum') })).toBeVisible();
+  await expect(postCard).toBeHidden();
+});
+
+test('shows the blocked list', async ({ page, t, openApp, captureScreen }) => {
+  await openApp('host');
+  await getButton(page, t('home.account')).click();
+  await getButton(page, t('profile.settings')).click();
+  await page.getByRole('button', { name: t('safety.blocks.title') }).click();
+  await expect(getButton(page, t('safety.blocks.unblockUser', { name: '诚信小汇' }))).toBeVisible();
+  await captureScreen('blocked-users');
+});
+
+test('shows the Moderation Queue', async ({ page, t, openApp, captureScreen }) => {
+  await openApp('moderator');
+  await getButton(page, t('home.account')).click();
+  await page.getByRole('button', { name: t('moderation.title') }).click();
+  await expect(page.getByText('Finch 地铁口全新公寓')).toBeVisible();
+  await captureScreen('moderation-queue');
+
+  await getButton(page, t('moderation.actions.suspend.label')).first().click();
+  await expect(page.getByText(t('moderation.actions.suspend.effect'))).toBeVisible();
+  await captureScreen('moderation-suspend');
+
+  await getButton(page, t('common.back')).click();
+  await page.getByRole('tab', { name: t('moderation.log.tab') }).click();
+  const logEntry = page.getByRole('button', { name: t('moderation.actions.hide.done') });
+  await expect(logEntry).toBeVisible();
+  await captureScreen('moderation-log');
+
+  await logEntry.click();
+  await expect(getButton(page, t('moderation.actions.reject_appeal.label'))).toBeVisible();
+  await captureScreen('moderation-appeal');
+});
+
+test('shows a suspended member the reason and the appeal form', async ({
+  page,
+  t,
+  openApp,
+  captureScreen,
+}) => {
+  await openApp('spammer');
+  await getButton(page, t('safety.appeal.action')).click();
+  await expect(getButton(page, t('safety.appeal.start'))).toBeVisible();
+  await captureScreen('account-standing');
+
+  await getButton(page, t('safety.appeal.start')).click();
+  await expect(getButton(page, t('safety.appeal.submit'))).toBeVisible();
+  await captureScreen('appeal');
+});
