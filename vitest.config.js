@@ -7,7 +7,7 @@ export default defineConfig({
       'server/**/*.test.js',
       'dev/*.test.js',
       'bench/*.test.js',
-      'dev/{server,sampleContent,illustrations}/**/*.test.js',
+      'dev/{server,locales,sampleContent,illustrations}/**/*.test.js',
     ],
     globalSetup: 'server/test/globalSetup.js',
     // Each file has its own server and database, so files can share loaded modules.

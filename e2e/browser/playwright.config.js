@@ -24,6 +24,12 @@ export default defineConfig({
   },
   projects: [
     { name: 'zh', use: { language: 'zh', locale: 'zh-CN' }, grepInvert: /@english-only/ },
+    // The layout is that of `zh`, so one file is enough.
+    {
+      name: 'zh-Hant',
+      use: { language: 'zh', chineseScript: 'traditional', locale: 'zh-HK' },
+      testMatch: 'session.spec.js',
+    },
     { name: 'en', use: { language: 'en', locale: 'en-CA' } },
   ],
 });

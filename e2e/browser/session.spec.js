@@ -27,7 +27,7 @@ test('shows the screens from Welcome to an empty Home', async ({
   await captureScreen('city-picker');
 
   await page.getByPlaceholder(t('cities.searchPlaceholder')).fill('wengehua');
-  await page.getByRole('button', { name: /^(Vancouver|温哥华).+British Columbia/ }).click();
+  await page.getByRole('button', { name: /^(Vancouver|温哥华|溫哥華).+British Columbia/ }).click();
   await page.getByText(t('onboarding.interests.hiking')).click();
   await captureScreen('onboarding');
 

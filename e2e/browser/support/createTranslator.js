@@ -16,9 +16,9 @@ const readSections = (directory) =>
       ]),
   );
 
-/** Resolves to the app's own `t`, so that one test finds its labels in either language. */
-export const createTranslator = (language) => {
-  const localeTag = getLocaleTag({ language, chineseScript: 'simplified' });
+/** Resolves to the app's own `t`, so that one test finds its labels in every language. */
+export const createTranslator = (locale) => {
+  const localeTag = getLocaleTag(locale);
   const translation = readSections(path.join(LOCALES_DIRECTORY, localeTag));
   return createInstance().init({
     lng: localeTag,

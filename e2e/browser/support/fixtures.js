@@ -23,8 +23,10 @@ export const createSampleSession = (memberKey) =>
 
 export const test = baseTest.extend({
   language: ['en', { option: true }],
+  chineseScript: ['simplified', { option: true }],
 
-  t: async ({ language }, provide) => provide(await createTranslator(language)),
+  t: async ({ language, chineseScript }, provide) =>
+    provide(await createTranslator({ language, chineseScript })),
 
   failOnConsoleError: [
     async ({ page }, provide) => {
@@ -36,10 +38,10 @@ export const test = baseTest.extend({
   ],
 
   /** `account` is a sample member's key, a user from backend.js, or null to start signed out. */
-  openApp: ({ page, language }, provide) =>
+  openApp: ({ page, language, chineseScript }, provide) =>
     provide(async (account = 'member') => {
       const user = typeof account === 'string' ? await createSampleSession(account) : account;
-      if (user) await requireSuccess(user.api.patch('/me', { language }));
+      if (user) await requireSuccess(user.api.patch('/me', { language, chineseScript }));
 
       // A page of the preview's origin that does not start the app.
       await page.goto(`${process.env.E2E_PREVIEW_URL}/metadata.json`);
@@ -54,7 +56,7 @@ export const test = baseTest.extend({
       return user;
     }),
 
-  captureScreen: async ({ page, language, viewport }, provide) => {
+  captureScreen: async ({ page, viewport }, provide, { project }) => {
     const pendingRequests = new Set();
     page.on('request', (request) => {
       if (request.resourceType() === 'xhr') pendingRequests.add(request);
@@ -71,7 +73,7 @@ export const test = baseTest.extend({
 
     const captureViewport = async (size, fileName, scale) => {
       await setViewport(size);
-      const filePath = path.join(SCREENSHOT_DIRECTORY, language, fileName);
+      const filePath = path.join(SCREENSHOT_DIRECTORY, project.name, fileName);
       await page.screenshot({ path: filePath, animations: 'disabled', scale });
       expect.soft(await findHorizontalOverflow(page), `overflow in ${fileName}`).toEqual([]);
     };

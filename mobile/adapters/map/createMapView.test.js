@@ -70,15 +70,19 @@ test('disables Mapbox telemetry', async () => {
 });
 
 test.each([
-  ['zh', 'zh-Hans'],
-  ['en', 'en'],
-])('labels the map for language %s with locale %s', async (language, expectedLocale) => {
-  await applyLocale({ language, chineseScript: 'simplified' });
+  ['zh', 'simplified', 'zh-Hans'],
+  ['zh', 'traditional', 'zh-Hant'],
+  ['en', 'simplified', 'en'],
+])(
+  'labels the map for language %s and %s script with locale %s',
+  async (language, chineseScript, expectedLocale) => {
+    await applyLocale({ language, chineseScript });
 
-  renderMap();
+    renderMap();
 
-  expect(getElement('MapView').props.localizeLabels).toEqual({ locale: expectedLocale });
-});
+    expect(getElement('MapView').props.localizeLabels).toEqual({ locale: expectedLocale });
+  },
+);
 
 test('passes coordinates to Mapbox longitude first', () => {
   renderMap({ markers: MARKERS, pin: SOUTH });

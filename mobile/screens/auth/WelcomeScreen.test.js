@@ -17,7 +17,7 @@ const createGoogleAdapters = (credential) => ({
 });
 
 describe('language toggle', () => {
-  const selectChinese = () => act(async () => fireEvent.press(screen.getByText('中文')));
+  const selectChinese = () => act(async () => fireEvent.press(screen.getByText('简体')));
 
   test('keeps the choice after a restart', async () => {
     const { unmount } = await renderWelcome();

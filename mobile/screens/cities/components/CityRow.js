@@ -11,7 +11,8 @@ import { useLocalizedName } from '../../../hooks/useLocalizedName';
 const CityRow = ({ city, isSelected, isSaving, onSelect }) => {
   const { t } = useTranslation();
   const name = useLocalizedName()(city);
-  const otherName = name === city.nameEn ? city.nameZh : city.nameEn;
+  const chineseName = useLocalizedName('zh')(city);
+  const otherName = name === city.nameEn ? chineseName : city.nameEn;
   const country = t(`cities.countries.${city.countryCode}`, { defaultValue: city.countryCode });
   const area = [city.region, country].filter(Boolean).join(' · ');
 

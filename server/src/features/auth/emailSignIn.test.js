@@ -27,13 +27,17 @@ const submitWrongCodes = (email, code, guessCount) => {
 
 describe('POST /auth/code', () => {
   it.each([
-    ['zh', '验证码'],
-    ['en', 'sign-in code'],
-  ])('sends the mail in language %s', async (language, expectedText) => {
-    await sendCodeRequest(createEmail(), { language });
+    ['zh', 'simplified', '验证码'],
+    ['zh', 'traditional', '驗證碼'],
+    ['en', 'traditional', 'sign-in code'],
+  ])(
+    'sends the mail for language %s and %s script',
+    async (language, chineseScript, expectedText) => {
+      await sendCodeRequest(createEmail(), { language, chineseScript });
 
-    expect(server.mails.at(-1).text).toContain(expectedText);
-  });
+      expect(server.mails.at(-1).text).toContain(expectedText);
+    },
+  );
 
   it("defaults to the account's language", async () => {
     const user = await createTestUser(server, { language: 'en' });
