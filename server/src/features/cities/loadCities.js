@@ -1,20 +1,20 @@
 import { readFile } from 'node:fs/promises';
 
 import { parse } from 'csv-parse/sync';
-import { Converter } from 'opencc-js/cn2t';
 
 import { upsertRows } from '../../db/bulkInsert.js';
 import { cities } from '../../db/tables/cities.js';
 import { buildCityKeys } from './cityKeys.js';
 import { rankCities } from './cityPopularity.js';
+import { convertCityName } from './convertCityName.js';
 
 const CITIES_FILE = new URL('../../../data/cities.csv', import.meta.url);
 
-const buildCityRow = (record, convertToTraditional) => {
+const buildCityRow = (record) => {
   const city = {
     sourceId: record.source_id,
     nameZh: record.name_zh,
-    nameZhHant: convertToTraditional(record.name_zh),
+    nameZhHant: convertCityName(record.name_zh),
     nameEn: record.name_en,
     region: record.admin_region || null,
     countryCode: record.country_code,
@@ -28,8 +28,7 @@ const buildCityRow = (record, convertToTraditional) => {
 
 /** Loads the bundled cities. A repeated load updates the rows and keeps their ids. */
 export const loadCities = async (db) => {
-  const convertToTraditional = Converter({ from: 'cn', to: 'tw' });
   const records = parse(await readFile(CITIES_FILE), { columns: true });
-  const cityRows = records.map((record) => buildCityRow(record, convertToTraditional));
+  const cityRows = records.map(buildCityRow);
   await upsertRows(db, cities, rankCities(cityRows), 'sourceId');
 };
