@@ -1,0 +1,177 @@
+import { buildArticle, buildDraft } from '@guzhi/dev/fakeServer/articleFactories';
+import { createFakeServer } from '@guzhi/dev/fakeServer/createFakeServer';
+import { buildPickedImage } from '@guzhi/dev/fakeServer/mediaFactories';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+
+import i18n from '../../locales/i18n';
+import { waitUntilStored } from '../../test/deviceStorage';
+import { renderScreen } from '../../test/renderApp';
+import { pressButton, typeText } from '../../test/sessionSteps';
+
+/** `article` is the fake server's own record, so a test reads saves from it. */
+const openEditor = async (article) => {
+  const server = createFakeServer({
+    user: { role: 'editor' },
+    records: { articles: article ? [article] : [] },
+  });
+  const result = await renderScreen('ArticleEditor', { server, params: { id: article?.id } });
+  await screen.findByLabelText('English title');
+  return result;
+};
+
+const saveAsOtherEditor = (article, changes) =>
+  Object.assign(article, changes, { version: article.version + 1 });
+
+const confirmMenuAction = async (name, question) => {
+  await pressButton('More options');
+  await pressButton(name);
+  await screen.findByText(question);
+  await fireEventAsync.press(screen.getAllByRole('button', { name }).at(-1));
+};
+
+describe('autosave', () => {
+  test('creates one draft and then updates it', async () => {
+    const { server } = await openEditor();
+    await typeText('English title', 'Title');
+    await screen.findByText('Draft saved');
+
+    await typeText('English text', 'Text');
+    await pressButton('Back');
+
+    await waitFor(() =>
+      expect(server.records.articles).toMatchObject([
+        { titleEn: 'Title', bodyEn: 'Text', status: 'draft' },
+      ]),
+    );
+  });
+
+  test('sends offline input after a restart', async () => {
+    const draft = buildDraft();
+    const { server, adapters, unmount } = await openEditor(draft);
+    act(() => adapters.network.setOnline(false));
+    await typeText('English text', 'Offline text');
+    await waitUntilStored('Offline text');
+    unmount();
+
+    await renderScreen('ArticleEditor', { server, params: { id: draft.id } });
+
+    await waitFor(() => expect(draft.bodyEn).toBe('Offline text'));
+  });
+
+  test('keeps edits of a published article on the device only', async () => {
+    const { server } = await openEditor(buildArticle());
+
+    await typeText('English text', 'Half-typed');
+    await pressButton('Back');
+
+    await waitUntilStored('Half-typed');
+    expect(server.requests.filter(({ method }) => method === 'PATCH')).toEqual([]);
+  });
+
+  test('stops when another editor has published the draft', async () => {
+    const draft = buildDraft();
+    await openEditor(draft);
+    saveAsOtherEditor(draft, { status: 'published', publishedAt: draft.updatedAt });
+
+    await typeText('English text', 'Half-typed');
+
+    expect(await screen.findByText('Changes not published')).toBeOnTheScreen();
+    expect(draft.bodyEn).toBe('Buy snow boots.');
+  });
+});
+
+describe('a newer version on the server', () => {
+  test('is merged when it changed other fields', async () => {
+    const draft = buildDraft();
+    await openEditor(draft);
+    saveAsOtherEditor(draft, { bodyZh: '对方的正文', cover: null });
+
+    await typeText('English text', 'Local text');
+
+    await waitFor(() =>
+      expect(draft).toMatchObject({ bodyEn: 'Local text', bodyZh: '对方的正文', cover: null }),
+    );
+  });
+
+  test.each([
+    [/Mine/, 'Local text'],
+    [/Theirs/, 'Remote text'],
+    [/Keep both/, 'Local text\n\nRemote text'],
+  ])('resolves a conflict with the choice %s', async (name, expectedBody) => {
+    const article = buildArticle();
+    await openEditor(article);
+    saveAsOtherEditor(article, { bodyEn: 'Remote text' });
+    await typeText('English text', 'Local text');
+    await pressButton('Publish changes');
+
+    await fireEventAsync.press(await screen.findByRole('radio', { name }));
+    await pressButton('Continue editing');
+    await pressButton('Publish changes');
+
+    await waitFor(() => expect(article).toMatchObject({ bodyEn: expectedBody, version: 3 }));
+  });
+
+  test('is no conflict when it is an own save whose response was lost', async () => {
+    const article = buildArticle();
+    const { server } = await openEditor(article);
+    server.failNext(`PATCH /articles/${article.id}`, 'lost_response');
+    await typeText('English text', 'First text');
+    await pressButton('Publish changes');
+    await screen.findByText(i18n.t('errors.codes.timeout'));
+
+    await typeText('English text', 'Second text');
+    await pressButton('Publish changes');
+
+    expect(await screen.findByText(/A newer save was merged/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('English text')).toHaveDisplayValue('Second text');
+  });
+});
+
+describe('actions', () => {
+  test('shows the missing language and cover instead of publishing', async () => {
+    await openEditor(buildDraft({ bodyZh: '', cover: null }));
+
+    await pressButton('Publish');
+
+    expect(await screen.findByLabelText('Chinese text')).toBeOnTheScreen();
+    expect(screen.getByText('This is required.')).toBeOnTheScreen();
+    expect(screen.getByText('Add a cover before publishing.')).toBeOnTheScreen();
+  });
+
+  test('previews an inserted image', async () => {
+    const { adapters } = await openEditor(buildArticle());
+    adapters.mediaPicker.pickImages.mockResolvedValue([buildPickedImage()]);
+    await pressButton('Insert image');
+    await screen.findByDisplayValue(/media:/);
+
+    await pressButton('Preview');
+
+    expect(await screen.findByRole('button', { name: /View photo/ })).toBeOnTheScreen();
+  });
+
+  test('unpublishes after confirmation', async () => {
+    const article = buildArticle();
+    await openEditor(article);
+
+    await confirmMenuAction('Unpublish', 'Unpublish this article?');
+
+    await waitFor(() => expect(article.status).toBe('draft'));
+  });
+
+  test('deletes a draft after confirmation', async () => {
+    const { server } = await openEditor(buildDraft());
+
+    await confirmMenuAction('Delete draft', 'Delete this draft?');
+
+    await waitFor(() => expect(server.records.articles).toEqual([]));
+  });
+
+  test('restores the published text when changes are discarded', async () => {
+    await openEditor(buildArticle());
+    await typeText('English text', 'Local text');
+
+    await confirmMenuAction('Discard changes', 'Discard your changes?');
+
+    expect(await screen.findByDisplayValue('Buy snow boots.')).toBeOnTheScreen();
+  });
+});
