@@ -54,6 +54,7 @@ export const RATE_LIMITS = {
   reports: { limit: 30, windowSec: HOUR_SEC },
   uploads: { limit: 200, windowSec: HOUR_SEC },
   uploadBytes: { limit: 2048 * MEGABYTE, windowSec: HOUR_SEC },
+  accountExports: { limit: 5, windowSec: HOUR_SEC },
   contactRequests: { limit: 10, windowSec: DAY_SEC },
   eventAnnouncements: { limit: 5, windowSec: DAY_SEC },
   eventChangeMails: { limit: 5, windowSec: DAY_SEC },

@@ -1,3 +1,4 @@
+import { accountRoutes } from './features/account/accountRoutes.js';
 import { articleRoutes } from './features/articles/articleRoutes.js';
 import { authRoutes } from './features/auth/authRoutes.js';
 import { blockRoutes } from './features/blocks/blockRoutes.js';
@@ -7,6 +8,7 @@ import { contactRoutes } from './features/contacts/contactRoutes.js';
 import { geocodingRoutes } from './features/geocoding/geocodingRoutes.js';
 import { healthRoutes } from './features/health/healthRoutes.js';
 import { homeRoutes } from './features/home/homeRoutes.js';
+import { legalRoutes } from './features/legal/legalRoutes.js';
 import { mediaRoutes } from './features/media/mediaRoutes.js';
 import { moderationRoutes } from './features/moderation/moderationRoutes.js';
 import { notificationRoutes } from './features/notifications/notificationRoutes.js';
@@ -42,4 +44,6 @@ export const ROUTES = [
   ...shareRoutes,
   ...searchRoutes,
   ...savedItemRoutes,
+  ...accountRoutes,
+  ...legalRoutes,
 ];

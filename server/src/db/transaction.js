@@ -25,6 +25,7 @@ const tryRollback = (client) =>
 /**
  * Calls `callback(tx)` in a transaction. `tx` is a copy of `context` whose `db` is the transaction.
  * `tx.runAfterCommit(fn)` defers an effect that cannot roll back, such as a socket event.
+ * `context.prepareTransaction(db)`, if present, runs first.
  */
 export const runTransaction = async (context, callback) => {
   const commitCallbacks = [];
@@ -36,6 +37,7 @@ export const runTransaction = async (context, callback) => {
   let isConnectionReusable = true;
   try {
     await db.execute(sql`begin`);
+    await context.prepareTransaction?.(db);
     result = await callback(tx);
     await db.execute(sql`commit`);
   } catch (error) {

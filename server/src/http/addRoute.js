@@ -1,6 +1,7 @@
 import { idempotencyHeadersSchema } from '@guzhi/contract/common';
 import { MAX_JSON_BYTES } from '@guzhi/contract/limits';
 
+import { bindSession } from '../features/auth/sessionService.js';
 import { authorizeRequest } from './access.js';
 import { requireSupportedAppVersion } from './appVersion.js';
 import { parseInput, readJsonBody } from './requestInput.js';
@@ -34,7 +35,13 @@ export const addRoute = (app, context, route) => {
     const viewer = await authorizeRequest(context, route, c.req.header('authorization'));
     c.set('viewerId', viewer?.id);
 
-    const result = await route.handle(context, { c, viewer, ...(await readInput(c, route)) });
+    // Two requests that each locked a session and then deleted it would deadlock.
+    const requestContext = viewer && !route.endsSession ? bindSession(context, viewer) : context;
+    const result = await route.handle(requestContext, {
+      c,
+      viewer,
+      ...(await readInput(c, route)),
+    });
     if (result instanceof Response) return result;
     return route.response ? c.json(result, getSuccessStatus(route)) : c.body(null, 204);
   });

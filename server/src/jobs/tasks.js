@@ -1,3 +1,5 @@
+import { revokeAppleToken } from '../features/account/appleTokenRevocation.js';
+import { deleteAccount } from '../features/account/deletionService.js';
 import { deleteExpiredCredentials } from '../features/auth/sessionService.js';
 import { sendEventReminder } from '../features/events/eventReminders.js';
 import { deleteExpiredUploads } from '../features/media/mediaAttachments.js';
@@ -14,11 +16,13 @@ import { deleteExpiredRateLimits } from '../features/rateLimits/rateLimitService
 /** Each task is `(context, payload) => Promise`. A task that throws is retried with backoff. */
 export const TASKS = {
   ...FOLLOW_UP_TASKS,
+  deleteAccount,
   deleteExpiredCredentials,
   deleteExpiredRateLimits,
   deleteExpiredReportMedia,
   deleteExpiredUploads,
   deleteMediaFiles,
+  revokeAppleToken,
   transcodeVideo,
   sendEventReminder,
   sendNotificationMail,

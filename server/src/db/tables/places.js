@@ -1,6 +1,16 @@
 import { PLACE_CATEGORIES, RATINGS } from '@guzhi/contract/places';
 import { sql } from 'drizzle-orm';
-import { boolean, check, doublePrecision, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  check,
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { defineCreatedAt, defineId, defineTimestamp, defineValueCheck } from '../columns.js';
 import { buildEarthPoint, defineCube } from '../earthPoint.js';
@@ -36,13 +46,26 @@ export const places = pgTable(
     status: text().notNull().default('visible'),
     createdAt: defineCreatedAt(),
   },
-  ({ id, cityId, category, ratingScore, createdAt, point, addressKey, status, nameZh, nameEn }) => [
+  ({
+    id,
+    cityId,
+    category,
+    ratingScore,
+    createdAt,
+    createdBy,
+    point,
+    addressKey,
+    status,
+    nameZh,
+    nameEn,
+  }) => [
     index('places_rating_index').on(cityId, ratingScore, createdAt, id),
     index('places_newest_index').on(cityId, createdAt, id),
     index('places_distance_index').using('gist', cityId, point),
     index('places_category_rating_index').on(cityId, category, ratingScore, createdAt, id),
     index('places_category_newest_index').on(cityId, category, createdAt, id),
     index('places_category_distance_index').using('gist', cityId, category, point),
+    index('places_creator_index').on(createdBy),
     index('places_address_key_index').on(cityId, addressKey),
     defineValueCheck('places_status_check', status, ['visible', 'hidden']),
     defineValueCheck('places_category_check', category, PLACE_CATEGORIES),
@@ -54,7 +77,9 @@ export const reviews = pgTable(
   'reviews',
   {
     id: defineId(),
-    placeId: uuid().notNull().references(() => places.id),
+    placeId: uuid()
+      .notNull()
+      .references(() => places.id),
     authorId: defineUserId(),
     rating: integer().notNull(),
     text: text().notNull(),
@@ -62,14 +87,18 @@ export const reviews = pgTable(
     // Two flags, so that a hidden review that is deleted and written again is still hidden.
     isHidden: boolean().notNull().default(false),
     isDeleted: boolean().notNull().default(false),
-    status: text().generatedAlwaysAs(sql`case when is_deleted then 'deleted' when is_hidden then 'hidden' else 'visible' end`),
+    status: text().generatedAlwaysAs(
+      sql`case when is_deleted then 'deleted' when is_hidden then 'hidden' else 'visible' end`,
+    ),
     createdAt: defineCreatedAt(),
     updatedAt: defineTimestamp().notNull().defaultNow(),
   },
   ({ id, placeId, authorId, rating, hasPhotos, createdAt }) => [
     uniqueIndex('reviews_author_place_index').on(authorId, placeId),
     index('reviews_place_index').on(placeId, createdAt, id),
-    index('reviews_photo_index').on(placeId, createdAt).where(sql`${hasPhotos}`),
+    index('reviews_photo_index')
+      .on(placeId, createdAt)
+      .where(sql`${hasPhotos}`),
     index('reviews_author_index').on(authorId, createdAt, id),
     defineValueCheck('reviews_rating_check', rating, RATINGS),
   ],

@@ -28,7 +28,9 @@ export const lockIdentity = async (db, { provider, subject }) => {
   const [identity] = await db
     .select()
     .from(identities)
-    .where(and(eq(identities.provider, provider), eq(identities.subject, subject)));
+    .where(and(eq(identities.provider, provider), eq(identities.subject, subject)))
+    // Waits for an account deletion that is removing the row.
+    .for('update');
   return identity;
 };
 

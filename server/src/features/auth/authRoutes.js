@@ -56,6 +56,7 @@ export const authRoutes = [
     summary: 'Sign out, and close the sockets of this session',
     access: 'session',
     allowsSuspended: true,
+    endsSession: true,
     handle: (context, { viewer }) => endSession(context, viewer),
   },
 ];

@@ -28,6 +28,15 @@ export const selectViewer = definePreparedQuery('select_viewer', (db) =>
     ),
 );
 
+/** KEY SHARE blocks only the row's deletion, so the writes of one session still run in parallel. */
+export const lockSessionRow = definePreparedQuery('lock_session_row', (db) =>
+  db
+    .select({ id: sessions.id })
+    .from(sessions)
+    .where(eq(sessions.id, sql.placeholder('sessionId')))
+    .for('key share'),
+);
+
 export const insertSession = (db, values) => db.insert(sessions).values(values);
 
 export const touchSession = (db, sessionId, lastUsedAt) =>

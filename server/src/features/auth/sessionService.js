@@ -4,6 +4,7 @@ import { runTransaction } from '../../db/transaction.js';
 import { ApiError } from '../../http/ApiError.js';
 import { getSessionRoom } from '../../realtime/rooms.js';
 import { addMilliseconds, DAY_MS, HOUR_MS } from '../../time.js';
+import { recordTermsAcceptance } from '../legal/termsAcceptance.js';
 import { updateUser } from '../users/userQueries.js';
 import { getMe } from '../users/userService.js';
 import { hashToken } from './secrets.js';
@@ -11,6 +12,7 @@ import {
   deleteIdleSessions,
   deleteSession,
   insertSession,
+  lockSessionRow,
   selectViewer,
   touchSession,
 } from './sessionQueries.js';
@@ -27,6 +29,7 @@ export const createSession = async (context, userId) => {
   const token = randomBytes(32).toString('base64url');
   const lastUsedAt = context.clock.now();
   await insertSession(context.db, { tokenHash: hashToken(token), userId, lastUsedAt });
+  await recordTermsAcceptance(context, userId);
   return { token, user: await getMe(context, userId) };
 };
 
@@ -46,10 +49,22 @@ export const authenticateToken = async ({ db, clock }, token) => {
   return viewer;
 };
 
+/**
+ * Returns a context whose transactions first lock the viewer's session. A write that was authorized
+ * before an account deletion therefore either commits before it, or gets a 401.
+ */
+export const bindSession = (context, { sessionId }) => ({
+  ...context,
+  prepareTransaction: async (db) => {
+    const [session] = await lockSessionRow(db, { sessionId });
+    if (!session) throw new ApiError('unauthenticated', `session ${sessionId} has ended`);
+  },
+});
+
 export const endSession = (context, viewer) =>
   runTransaction(context, async (tx) => {
-    await updateUser(tx.db, viewer.id, { pushToken: null });
     await deleteSession(tx.db, viewer.sessionId);
+    await updateUser(tx.db, viewer.id, { pushToken: null });
     tx.runAfterCommit(() => tx.io.in(getSessionRoom(viewer.sessionId)).disconnectSockets(true));
   });
 

@@ -10,6 +10,7 @@ import {
   deleteReleasedRows,
   deleteTargetRows,
   deleteUnattachedRows,
+  deleteUploaderRows,
   detachTargetRows,
   lockAttachableMedia,
   setMediaTarget,
@@ -88,6 +89,10 @@ export const deleteTargetMedia = (tx, target) => removeTargetMedia(tx.db, target
 /** Deletes those of `mediaIds` that were kept only for a report. */
 export const deleteReleasedMedia = async (db, mediaIds) =>
   enqueueRowFileDeletion(db, await deleteReleasedRows(db, mediaIds));
+
+/** Deletes reported files too. Only the images of articles stay, as they belong to the magazine. */
+export const deleteUploaderMedia = async (tx, uploaderId) =>
+  enqueueRowFileDeletion(tx.db, await deleteUploaderRows(tx.db, uploaderId));
 
 export const deleteExpiredUploads = (context) =>
   runTransaction(context, async ({ db, clock }) =>

@@ -68,5 +68,11 @@ export const deleteReleasedRows = (db, mediaIds) =>
 export const deleteTargetRows = (db, target, retainedIds) =>
   deleteRows(db, and(buildRemovedFilter(target, retainedIds), isUnreported));
 
+export const deleteUploaderRows = (db, uploaderId) =>
+  deleteRows(
+    db,
+    and(eq(media.uploaderId, uploaderId), sql`${media.targetType} is distinct from 'article'`),
+  );
+
 export const deleteUnattachedRows = (db, createdUntil) =>
   deleteRows(db, and(isUnattached, isUnreported, lte(media.createdAt, createdUntil)));
