@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { readFileSync } from 'node:fs';
+import { readFileSync, statSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
@@ -13,8 +13,10 @@ const IONICONS_PATH = createRequire(import.meta.url).resolve(
 );
 
 // Hermes publishes its Linux compiler for x64 only.
-const BYTECODE_FLAGS =
-  process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
+const HAS_HERMES_COMPILER = process.platform !== 'linux' || process.arch === 'x64';
+const BYTECODE_FLAGS = HAS_HERMES_COMPILER ? [] : ['--no-bytecode'];
+
+const MAX_BYTECODE_BYTES = 6_500_000;
 
 let outputDirectory;
 
@@ -36,15 +38,22 @@ afterAll(() => rm(outputDirectory, { recursive: true }));
 
 describe.each(['ios', 'android'])('%s bundle', (platform) => {
   let assets;
+  let bundlePath;
   let sourcePaths;
 
   beforeAll(() => {
     const metadata = readJson('metadata.json').fileMetadata[platform];
     assets = metadata.assets;
+    bundlePath = path.join(outputDirectory, metadata.bundle);
     sourcePaths = readJson(`${metadata.bundle}.map`).sources;
   });
 
   const findSources = (pattern) => sourcePaths.filter((sourcePath) => pattern.test(sourcePath));
+
+  const findSourceNames = (pattern) =>
+    findSources(pattern)
+      .map((sourcePath) => path.parse(sourcePath).name)
+      .sort();
 
   test('contains the native adapters', () => {
     expect(sourcePaths).toContain('/mobile/adapters/nativeAdapters.js');
@@ -56,6 +65,15 @@ describe.each(['ios', 'android'])('%s bundle', (platform) => {
 
   test('contains no browser renderer', () => {
     expect(findSources(/\/node_modules\/(react-native-web|react-dom)\//)).toEqual([]);
+  });
+
+  test.runIf(HAS_HERMES_COMPILER)('is under 6.5 MB of Hermes bytecode', () => {
+    expect(path.extname(bundlePath)).toBe('.hbc');
+    expect(statSync(bundlePath).size).toBeLessThan(MAX_BYTECODE_BYTES);
+  });
+
+  test('contains only the date-fns locales of the interface languages', () => {
+    expect(findSourceNames(/\/date-fns\/locale\/[^/]+$/)).toEqual(['en-US', 'zh-CN', 'zh-TW']);
   });
 
   test('contains Ionicons and no other font', () => {
