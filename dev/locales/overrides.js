@@ -3,6 +3,7 @@ const CORRECTIONS = {
   // OpenCC writes 登出, "sign out", for "delete the account".
   注销: '註銷',
   回复: '回覆',
+  链接: '連結',
   发布: '發佈',
   发送: '傳送',
   微信号: '微信號',

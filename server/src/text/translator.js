@@ -21,7 +21,7 @@ await i18n.init({
   resources: Object.fromEntries(
     readdirSync(LOCALES_DIRECTORY).map((tag) => [tag, { translation: readSections(tag) }]),
   ),
-  fallbackLng: 'zh-Hans',
+  fallbackLng: 'en',
   // Mail is plain text, and pages escape through Hono's html template.
   interpolation: { escapeValue: false },
 });
