@@ -563,6 +563,7 @@ CREATE INDEX "places_distance_index" ON "places" USING gist ("city_id","point");
 CREATE INDEX "places_category_rating_index" ON "places" USING btree ("city_id","category","rating_score","created_at","id");--> statement-breakpoint
 CREATE INDEX "places_category_newest_index" ON "places" USING btree ("city_id","category","created_at","id");--> statement-breakpoint
 CREATE INDEX "places_category_distance_index" ON "places" USING gist ("city_id","category","point");--> statement-breakpoint
+CREATE INDEX "places_creator_index" ON "places" USING btree ("created_by");--> statement-breakpoint
 CREATE INDEX "places_address_key_index" ON "places" USING btree ("city_id","address_key");--> statement-breakpoint
 CREATE UNIQUE INDEX "reviews_author_place_index" ON "reviews" USING btree ("author_id","place_id");--> statement-breakpoint
 CREATE INDEX "reviews_place_index" ON "reviews" USING btree ("place_id","created_at","id");--> statement-breakpoint
