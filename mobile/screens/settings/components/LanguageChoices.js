@@ -1,16 +1,10 @@
-import { getLocaleTag } from '@guzhi/contract/common';
 import { useTranslation } from 'react-i18next';
 
 import Icon from '../../../components/Icon';
 import ListRow from '../../../components/ListRow';
 import RowGroup from '../../../components/RowGroup';
 import { useChangeLanguage } from '../../../hooks/useChangeLanguage';
-
-// Each name is in its own language, so that a reader finds it whatever the interface shows.
-const LANGUAGE_CHOICES = [
-  { name: '简体中文', locale: { language: 'zh', chineseScript: 'simplified' } },
-  { name: 'English', locale: { language: 'en' } },
-];
+import { INTERFACE_LANGUAGES } from '../../../locales/interfaceLanguages';
 
 const LanguageChoices = () => {
   const { t, i18n } = useTranslation();
@@ -18,8 +12,8 @@ const LanguageChoices = () => {
 
   return (
     <RowGroup title={t('settings.language')}>
-      {LANGUAGE_CHOICES.map(({ name, locale }) => {
-        const isSelected = getLocaleTag(locale) === i18n.resolvedLanguage;
+      {Object.entries(INTERFACE_LANGUAGES).map(([localeTag, { name, locale }]) => {
+        const isSelected = localeTag === i18n.language;
         return (
           <ListRow
             key={name}

@@ -13,8 +13,8 @@ import { TERMS_VERSION } from './termsAcceptance.js';
 const STYLE_SHEET = await readFile(path.join(import.meta.dirname, 'legal.css'), 'utf8');
 
 // The Markdown and SUPPORT_EMAIL are the operator's own, so the HTML needs no sanitizing.
-const renderBody = async (config, page, { language }) => {
-  const filePath = path.join(import.meta.dirname, 'pages', language, `${page}.md`);
+const renderBody = async (config, page, reader) => {
+  const filePath = path.join(import.meta.dirname, 'pages', getLocaleTag(reader), `${page}.md`);
   const markdown = await readFile(filePath, 'utf8');
   return raw(marked.parse(markdown.replaceAll('{{supportEmail}}', `<${config.supportEmail}>`)));
 };
