@@ -5,18 +5,6 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { createUser, getApiUrl } from '../support/backend.js';
 import { createEvent, createFullEvent } from '../support/events.js';
 import { fillField, launchApp, openTab, pressButton } from './support/app.js';
-import { httpTransport } from './support/httpTransport.js';
-
-/** Launches the app, and returns the list to which its socket's notifications are added. */
-const launchAndRecordNotifications = async (user) => {
-  const notifications = [];
-  const socketAdapter = (url, options) =>
-    httpTransport
-      .socketAdapter(url, options)
-      .on('notification:created', (notification) => notifications.push(notification));
-  await launchApp({ user, adapters: { transport: { ...httpTransport, socketAdapter } } });
-  return notifications;
-};
 
 test('check 7: an event link in a post is a preview card that opens Event Detail', async () => {
   const viewer = await createUser();
@@ -37,7 +25,7 @@ test('check 7: an event link in a post is a preview card that opens Event Detail
 test('check 8: a waitlisted member becomes going and is notified when the first cancels', async () => {
   const viewer = await createUser();
   const { event, attendee } = await createFullEvent(viewer.cityId);
-  const notifications = await launchAndRecordNotifications(viewer);
+  const { adapters } = await launchApp({ user: viewer });
   await openTab('Events');
   await pressButton(/Saturday badminton/);
 
@@ -49,8 +37,17 @@ test('check 8: a waitlisted member becomes going and is notified when the first 
 
   expect(await screen.findByText("You're going")).toBeOnTheScreen();
   await waitFor(() =>
-    expect(notifications).toMatchObject([{ type: 'rsvp_promoted', targetId: event.id }]),
+    expect(adapters.displayPush.mock.calls).toMatchObject([
+      [{ title: "A spot opened up. You're in!", body: event.title }],
+    ]),
   );
+
+  await pressButton('Back');
+  await openTab('Home');
+  await pressButton('Notifications, 1 unread');
+  await pressButton(/A spot opened up/);
+
+  expect(await screen.findByText(event.description)).toBeOnTheScreen();
 });
 
 test('the edit form shows goingCount when capacity is below it', async () => {

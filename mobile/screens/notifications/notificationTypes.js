@@ -14,7 +14,7 @@ const getQueueItemRoute = ({ targetType, targetId }) => [
 
 /** `getRoute(notification)` returns the `[name, params]` of the screen that a tap opens. */
 export const NOTIFICATION_TYPES = {
-  reply_created: { icon: 'chatbubble', color: 'blue', getRoute: getTargetRoute },
+  reply_created: { icon: 'chatbubble-ellipses', color: 'blue', getRoute: getTargetRoute },
   rsvp_promoted: { icon: 'checkmark-circle', color: 'primary', getRoute: getTargetRoute },
   event_cancelled: { icon: 'close-circle', color: 'coral', getRoute: getTargetRoute },
   rsvp_removed: { icon: 'person-remove', color: 'coral', getRoute: getTargetRoute },

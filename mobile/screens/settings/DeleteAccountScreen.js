@@ -55,7 +55,6 @@ const DeleteAccountScreen = () => {
         ))}
       </RowGroup>
       <RowGroup title={t('settings.deletion.optionsTitle')}>
-        <ExportRow />
         <SwitchRow
           icon="chatbubbles-outline"
           title={t('settings.deletion.deleteContent')}
@@ -64,6 +63,7 @@ const DeleteAccountScreen = () => {
           onValueChange={setDeleteContent}
           disabled={isPending}
         />
+        <ExportRow />
       </RowGroup>
       <ConfirmSheet
         isOpen={isConfirming}

@@ -10,7 +10,12 @@ const ScrollScreen = ({ children, ...screenProps }) => (
 );
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, padding: spacing.md, paddingBottom: spacing.xl },
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.xl,
+  },
 });
 
 export default ScrollScreen;

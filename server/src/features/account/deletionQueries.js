@@ -8,9 +8,17 @@ import { termsAcceptances } from '../../db/tables/legal.js';
 import { notifications } from '../../db/tables/notifications.js';
 import { reviews } from '../../db/tables/places.js';
 import { posts, postTags, replies, tags } from '../../db/tables/posts.js';
+import { savedItems } from '../../db/tables/savedItems.js';
 
 // Tables whose rows belong to the one user that their `userId` column names.
-const PRIVATE_TABLES = [idempotencyKeys, notifications, rsvps, sessions, termsAcceptances];
+const PRIVATE_TABLES = [
+  idempotencyKeys,
+  notifications,
+  rsvps,
+  savedItems,
+  sessions,
+  termsAcceptances,
+];
 
 const deleteUserRows = (db, table, userId) => db.delete(table).where(eq(table.userId, userId));
 

@@ -7,6 +7,7 @@ import { media } from '../../db/tables/media.js';
 import { notifications } from '../../db/tables/notifications.js';
 import { places, reviews } from '../../db/tables/places.js';
 import { posts, replies } from '../../db/tables/posts.js';
+import { savedItems } from '../../db/tables/savedItems.js';
 
 // Columns are listed by name, so that a new secret or internal column is not exported by default.
 const selectColumns = (db, table, columnNames) =>
@@ -70,6 +71,10 @@ export const RECORD_QUERIES = {
       .where(eq(events.hostId, userId)),
   rsvps: (db, userId) =>
     selectColumns(db, rsvps, ['eventId', 'state', 'createdAt']).where(eq(rsvps.userId, userId)),
+  savedItems: (db, userId) =>
+    selectColumns(db, savedItems, ['targetType', 'targetId', 'createdAt']).where(
+      eq(savedItems.userId, userId),
+    ),
   notifications: (db, userId) =>
     selectColumns(db, notifications, ['type', 'targetType', 'targetId', 'createdAt', 'readAt'])
       .where(eq(notifications.userId, userId))
