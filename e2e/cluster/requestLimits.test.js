@@ -1,0 +1,82 @@
+import { once } from 'node:events';
+import { readdir } from 'node:fs/promises';
+
+import { MAX_JSON_BYTES } from '@guzhi/contract/limits';
+import { createTestUser } from '@guzhi/server/test/factories.js';
+import { createTestImage, drawImage, uploadFile } from '@guzhi/server/test/mediaFactories.js';
+import { expect, test } from 'vitest';
+
+import { createCluster } from './support/cluster.js';
+import { measurePeakGrowth } from './support/measurePeakGrowth.js';
+import { openRequest } from './support/scenarios.js';
+
+const MAX_MEMORY_GROWTH_MEGABYTES = 100;
+
+const cluster = await createCluster();
+const server = await cluster.startServer();
+const user = await createTestUser(server);
+
+const listTemporaryFiles = () => readdir(cluster.env.TMPDIR);
+
+const waitForClose = (request) => new Promise((resolve) => request.once('close', resolve));
+
+/** Sends `bytes` as the start of a file, and then nothing. */
+const startStalledUpload = async (bytes) => {
+  const headers = { 'content-type': 'multipart/form-data; boundary=boundary' };
+  const request = openRequest(server, user, '/media', headers);
+  request.write('--boundary\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n');
+  await new Promise((resolve) => request.write(bytes, resolve));
+  return request;
+};
+
+test('closes a stalled upload and deletes its temporary file', async () => {
+  const request = await startStalledUpload('partial file');
+  await expect.poll(listTemporaryFiles).toHaveLength(1);
+
+  await waitForClose(request);
+
+  await expect.poll(listTemporaryFiles).toEqual([]);
+});
+
+test('closes a request whose JSON body stalls', async () => {
+  const request = openRequest(server, user, '/posts');
+
+  request.write('{"body":');
+
+  await expect(once(request, 'response')).rejects.toMatchObject({ code: 'ECONNRESET' });
+});
+
+test('accepts an image beside 400 MB of stalled uploads, in bounded memory', async () => {
+  const bytes = Buffer.alloc(20_000_000);
+
+  const growthMegabytes = await measurePeakGrowth(server.getResidentMegabytes, async () => {
+    const requests = await Promise.all(Array.from({ length: 20 }, () => startStalledUpload(bytes)));
+    await createTestImage(user);
+    for (const request of requests) request.destroy();
+  });
+
+  expect(growthMegabytes).toBeLessThan(MAX_MEMORY_GROWTH_MEGABYTES);
+});
+
+test('returns 413 for a decompression bomb without decoding it', async () => {
+  const bytes = await drawImage({ width: 11_000, height: 11_000 }).png().toBuffer();
+
+  const growthMegabytes = await measurePeakGrowth(server.getResidentMegabytes, async () => {
+    expect((await uploadFile(user, bytes)).status).toBe(413);
+  });
+
+  expect(growthMegabytes).toBeLessThan(MAX_MEMORY_GROWTH_MEGABYTES);
+});
+
+test.each([
+  ['declares 1 GB', { 'content-length': 1_000_000_000 }, 1],
+  ['passes the limit without a Content-Length', {}, MAX_JSON_BYTES + 1],
+])('returns 413 before the end of a JSON body that %s', async (_, headers, sentByteCount) => {
+  const request = openRequest(server, user, '/posts', headers);
+
+  request.write(Buffer.alloc(sentByteCount, ' '));
+  const [response] = await once(request, 'response');
+  request.destroy();
+
+  expect(response.statusCode).toBe(413);
+});

@@ -1,0 +1,100 @@
+import { truncate, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { finished } from 'node:stream/promises';
+
+import { MAX_VIDEO_BYTES } from '@guzhi/contract/limits';
+import { createS3Storage } from '@guzhi/server/src/adapters/s3Storage.js';
+import { createTestUser } from '@guzhi/server/test/factories.js';
+import {
+  createTestImage,
+  drawImage,
+  fetchFile,
+  getFileStatus,
+  uploadFile,
+} from '@guzhi/server/test/mediaFactories.js';
+import { defineStorageTests } from '@guzhi/server/test/storageSuite.js';
+import { afterAll, afterEach, describe, expect, test } from 'vitest';
+
+import { createCluster } from './support/cluster.js';
+import { measurePeakGrowth } from './support/measurePeakGrowth.js';
+import { enqueueTestTranscoding, SERVICE_UNAVAILABLE } from './support/scenarios.js';
+import { buildS3Env, startSeaweedfs } from './support/seaweedfs.js';
+import { startTcpProxy } from './support/tcpProxy.js';
+
+const settings = await startSeaweedfs();
+const s3Proxy = await startTcpProxy(settings.endpoint);
+const cluster = await createCluster(buildS3Env({ ...settings, endpoint: s3Proxy.url }));
+const [server, otherServer] = await Promise.all([cluster.startServer(), cluster.startServer()]);
+const uploader = await createTestUser(server);
+
+afterEach(s3Proxy.restore);
+afterAll(s3Proxy.stop);
+
+describe('the adapter', () => {
+  const storage = createS3Storage(settings);
+
+  defineStorageTests(storage);
+
+  test('rejects a lookup with a wrong secret, and does not report a missing key', async () => {
+    const unauthorizedStorage = createS3Storage({ ...settings, secretAccessKey: 'wrong' });
+
+    await expect(unauthorizedStorage.getByteCount('file.jpg')).rejects.toThrow('status 403');
+  });
+
+  test('writes and reads a video of the maximum size without buffering it', async () => {
+    const sourcePath = path.join(cluster.directory, 'large.mp4');
+    await writeFile(sourcePath, '');
+    await truncate(sourcePath, MAX_VIDEO_BYTES);
+    let readByteCount = 0;
+
+    const growthBytes = await measurePeakGrowth(process.memoryUsage.rss, async () => {
+      await storage.writeFile('large.mp4', sourcePath);
+      const stream = await storage.openReadStream('large.mp4');
+      await finished(stream.on('data', (chunk) => (readByteCount += chunk.length)));
+    });
+
+    expect(readByteCount).toBe(MAX_VIDEO_BYTES);
+    expect(growthBytes).toBeLessThan(MAX_VIDEO_BYTES / 2);
+  });
+});
+
+describe('server processes on one bucket', () => {
+  test("serves a byte range of another process's upload", async () => {
+    const image = await createTestImage(uploader);
+
+    const file = await fetchFile(otherServer, image.url, { headers: { range: 'bytes=0-1' } });
+
+    expect(file).toMatchObject({ status: 206, bytes: Buffer.from('ffd8', 'hex') });
+  });
+
+  test('returns 503 for a download during an outage', async () => {
+    const image = await createTestImage(uploader);
+
+    s3Proxy.dropConnections();
+
+    expect(await getFileStatus(server, image.url)).toBe(503);
+  });
+
+  test('finishes a failed transcoding after an outage', async () => {
+    const { originalUrl, getVideoUrl } = await enqueueTestTranscoding(uploader);
+    s3Proxy.dropConnections();
+    await cluster.startWorker();
+    await expect.poll(cluster.listFailedTaskNames).toEqual(['transcodeVideo']);
+
+    s3Proxy.restore();
+
+    await expect.poll(getVideoUrl).not.toBe(originalUrl);
+    expect(await getFileStatus(server, await getVideoUrl())).toBe(200);
+  });
+
+  test.each([
+    ['drops', s3Proxy.dropConnections],
+    ['hangs', s3Proxy.hangConnections],
+  ])('returns 503 for an upload when the connection %s', async (_, startOutage) => {
+    startOutage();
+
+    const response = await uploadFile(uploader, await drawImage().jpeg().toBuffer());
+
+    expect(response).toMatchObject(SERVICE_UNAVAILABLE);
+  });
+});

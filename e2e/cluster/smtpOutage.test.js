@@ -1,0 +1,45 @@
+import { afterEach, expect, test } from 'vitest';
+
+import { createCluster } from './support/cluster.js';
+import { enqueueTestMail } from './support/scenarios.js';
+
+const cluster = await createCluster({ JOB_CONCURRENCY: '2' });
+const { smtpProxy } = cluster;
+const [server, otherServer] = await Promise.all([cluster.startServer(), cluster.startServer()]);
+
+afterEach(smtpProxy.restore);
+
+const requestSignInCode = ({ getApi }, email) => getApi().post('/auth/code', { email });
+
+test.each([
+  ['drops', smtpProxy.dropConnections],
+  ['hangs', smtpProxy.hangConnections],
+])('returns 503 for a sign-in code when the SMTP connection %s', async (faultName, startOutage) => {
+  startOutage();
+
+  expect(await requestSignInCode(server, `${faultName}@example.com`)).toMatchObject({
+    status: 503,
+    body: { error: { code: 'mail_unavailable' } },
+  });
+});
+
+test('sends a sign-in code on the first retry after an outage', async () => {
+  const email = 'retry@example.com';
+  smtpProxy.dropConnections();
+  await requestSignInCode(server, email);
+
+  smtpProxy.restore();
+  await requestSignInCode(otherServer, email);
+
+  expect(cluster.listMails({ email })).toHaveLength(1);
+});
+
+test('sends queued mail after an outage', async () => {
+  smtpProxy.dropConnections();
+  const recipient = await enqueueTestMail(server);
+  await expect.poll(cluster.listFailedTaskNames).toEqual(['sendNotificationMail']);
+
+  smtpProxy.restore();
+
+  await expect.poll(() => cluster.listMails(recipient)).toHaveLength(1);
+});

@@ -1,0 +1,92 @@
+import { spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { createServer } from 'node:net';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { createS3Storage } from '@guzhi/server/src/adapters/s3Storage.js';
+import { afterAll, vi } from 'vitest';
+
+const SERVICES = ['master', 'volume', 'filer', 's3'];
+const PORT_OPTIONS = SERVICES.flatMap((service) => [`-${service}.port`, `-${service}.port.grpc`]);
+
+const FIXED_ARGUMENTS = [
+  '-s3',
+  '-s3.config=s3.json',
+  '-dir=.',
+  '-ip=127.0.0.1',
+  '-ip.bind=127.0.0.1',
+  '-master.telemetry=false',
+  '-master.peers=none',
+  '-s3.iam=false',
+  '-s3.port.iceberg=0',
+];
+
+const buildPortArguments = async () => {
+  const servers = PORT_OPTIONS.map(() => createServer().listen(0, '127.0.0.1'));
+  await Promise.all(servers.map((server) => once(server, 'listening')));
+  const ports = servers.map((server) => server.address().port);
+  await Promise.all(servers.map((server) => once(server.close(), 'close')));
+  return new Map(PORT_OPTIONS.map((option, index) => [option, ports[index]]));
+};
+
+/** Runs SeaweedFS on loopback until the end of the test file. Resolves to its S3 settings. */
+export const startSeaweedfs = async () => {
+  const directory = await mkdtemp(path.join(tmpdir(), 'guzhi-seaweedfs-'));
+  const portArguments = await buildPortArguments();
+  const settings = {
+    endpoint: `http://127.0.0.1:${portArguments.get('-s3.port')}`,
+    bucket: 'guzhi-media',
+    region: 'us-east-1',
+    accessKeyId: 'guzhi',
+    secretAccessKey: randomUUID(),
+  };
+
+  const credentials = [{ accessKey: settings.accessKeyId, secretKey: settings.secretAccessKey }];
+  const identities = [{ name: 'guzhi', credentials, actions: ['Admin'] }];
+  const configPath = path.join(directory, 's3.json');
+  await writeFile(configPath, JSON.stringify({ identities }));
+
+  const socketArguments = ['filer', 's3'].map(
+    (name) => `-${name}.localSocket=${directory}/${name}.sock`,
+  );
+  const child = spawn(
+    'weed',
+    [
+      '-logtostderr',
+      'server',
+      ...FIXED_ARGUMENTS,
+      ...socketArguments,
+      ...[...portArguments].flat(),
+    ],
+    { cwd: directory, stdio: 'ignore', env: { PATH: process.env.PATH, TMPDIR: directory } },
+  );
+  const exit = once(child, 'exit');
+  afterAll(async () => {
+    child.kill('SIGKILL');
+    await exit;
+    await rm(directory, { recursive: true });
+    // No option moves these sockets.
+    for (const service of SERVICES) {
+      const port = portArguments.get(`-${service}.port.grpc`);
+      await rm(`/tmp/seaweedfs-${service}-grpc-${port}.sock`, { force: true });
+    }
+  });
+
+  // The first write creates the bucket.
+  await vi.waitFor(() => createS3Storage(settings).writeFile('probe.js', import.meta.filename), {
+    timeout: 120_000,
+    interval: 250,
+  });
+  return settings;
+};
+
+export const buildS3Env = ({ endpoint, bucket, accessKeyId, secretAccessKey }) => ({
+  MEDIA_DIRECTORY: '',
+  S3_ENDPOINT: endpoint,
+  S3_BUCKET: bucket,
+  S3_ACCESS_KEY_ID: accessKeyId,
+  S3_SECRET_ACCESS_KEY: secretAccessKey,
+});
