@@ -17,12 +17,14 @@ const sendRsvp = async ({ event, shouldAttend }) => {
 /** Returns `toggleRsvp`, and `event` as it will be once the last tap is saved. */
 export const useRsvp = (eventId, savedEvent) => {
   const queryClient = useQueryClient();
+  const requestPushPermission = useRequestPushPermission();
 
   const { pendingIntent, submitIntent } = useToggleMutation({
     scopeId: `rsvp:${eventId}`,
     sendIntent: async (intent) => {
       const rsvp = await sendRsvp(intent);
       updateCachedEvent(queryClient, eventId, getRsvpChanges(intent.event, rsvp));
+      if (intent.shouldAttend) requestPushPermission();
     },
     onLastIntentSettled: async () => {
       // Invalidation alone would keep a first load that began before the tap.

@@ -28,7 +28,7 @@ export const createAnnouncement = async (context, viewer, { eventId, text }, ide
     if (event.isHidden) throw createEventClosedError(event, 'hidden');
     await consumeRateLimit(tx, 'eventAnnouncements', eventId);
     await insertAnnouncement(tx.db, { id, eventId, text, createdAt: tx.clock.now() });
-    await notifyAttendees(tx, event, { type: 'event_announcement', details: { text } });
+    await notifyAttendees(tx, event, { type: 'event_announcement', announcementId: id });
   });
   return findAnnouncement(context.db, announcementId);
 };

@@ -103,6 +103,15 @@ describe('an announcement', () => {
   const sendAnnouncement = ({ host, path }, text = '改到 3 号场') =>
     host.api.post(`${path}/announcements`, { text });
 
+  it("shows its text in an attendee's inbox", async () => {
+    const fixture = await createEventFixture(server, { attendeeCount: 1 });
+
+    await sendAnnouncement(fixture, 'Bring water');
+
+    const items = await listAllItems(fixture.attendees[0], '/notifications');
+    expect(items).toMatchObject([{ type: 'event_announcement', text: 'Bring water' }]);
+  });
+
   it('notifies both lists', async () => {
     const fixture = await createFixture();
 

@@ -54,11 +54,9 @@ const validateEdit = async (tx, event, editedEvent) => {
 };
 
 const notifyOfChange = async (tx, event) => {
-  const { startLocal, endLocal, venue } = event;
   const { isExceeded } = await recordUsage(tx, 'eventChangeMails', event.id);
   await notifyAttendees(tx, event, {
     type: 'event_changed',
-    details: { startLocal, endLocal, venue },
     shouldSendMail: !isExceeded,
   });
 };
