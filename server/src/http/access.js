@@ -13,13 +13,12 @@ export const authorizeRequest = async (context, route, authorization) => {
   if (access === 'public') return null;
 
   const viewer = await authenticateToken(context, readBearerToken(authorization));
+  const isWrite = method !== 'get';
+  if (isWrite && viewer.status === 'suspended' && !allowsSuspended) throw createSuspendedError();
   if (STAFF_ROLES.includes(access) && viewer.role !== access) {
     throw new ApiError('forbidden', `role (${viewer.role}) must be ${access}`);
   }
-  if (method === 'get') return viewer;
-
-  if (viewer.status === 'suspended' && !allowsSuspended) throw createSuspendedError();
-  if (access !== 'session' && !isOnboarded(viewer)) {
+  if (isWrite && access !== 'session' && !isOnboarded(viewer)) {
     throw new ApiError('onboarding_required', 'set displayName and cityId with PATCH /me first');
   }
   return viewer;

@@ -1,0 +1,44 @@
+import { requireSuccess } from '@guzhi/dev/apiClient.js';
+
+import { createTestEvent, createTestRsvp } from '../eventFactories.js';
+import { createTestPost, createTestReply } from '../factories.js';
+import { createTestMembers, updateTestProfile } from '../peopleFactories.js';
+import { createTestPlace, createTestReview } from '../placeFactories.js';
+
+/** Appears in the author's profile and in everything that the author wrote. */
+export const AUTHOR_MARKER = 'authormarker';
+
+/** A city where `author` has made one of everything, and has joined in on `neighbor`'s content. */
+export const createCommunity = async (server) => {
+  const [viewer, author, neighbor] = await createTestMembers(server, 3);
+  const text = AUTHOR_MARKER;
+  await updateTestProfile(author, { displayName: text, school: text });
+
+  const neighborPost = await createTestPost(neighbor);
+  const neighborEvent = await createTestEvent(server, neighbor);
+  await createTestRsvp(author, neighborEvent);
+
+  const event = await createTestEvent(server, author, { title: text });
+  await createTestRsvp(viewer, event);
+  await requireSuccess(author.api.post(`/events/${event.id}/announcements`, { text }));
+
+  const place = await createTestPlace(author);
+  await createTestReview(author, place, { text });
+  const post = await createTestPost(author, { body: text, tags: [text] });
+  const reply = await createTestReply(author, neighborPost, { body: text });
+  await requireSuccess(viewer.api.put(`/me/saved/post/${post.id}`));
+
+  const { cityId } = viewer;
+  return {
+    cityId,
+    viewer,
+    author,
+    neighbor,
+    neighborPost,
+    neighborEvent,
+    post,
+    reply,
+    place,
+    event,
+  };
+};
