@@ -7,11 +7,11 @@ export const safetyKeys = {
   suspension: ['safety', 'suspension'],
 };
 
-/** The ids of a user's posts and events whose detail screens are cached. */
+/** The ids of a user's content in the cached lists and detail screens. */
 export const listCachedContentIds = (queryClient, userId) =>
   queryClient
     .getQueriesData({})
-    .map(([, data]) => data)
+    .flatMap(([, data]) => data?.pages?.flatMap((page) => page.items) ?? data)
     .filter((data) => (data?.author ?? data?.host)?.id === userId)
     .map((data) => data.id);
 

@@ -67,7 +67,7 @@ describe('Report', () => {
     await typeText('Anything to add', 'Test note');
     server.failNext('POST /reports', 'timeout');
     await pressButton('Send report');
-    await screen.findByRole('alert');
+    await screen.findByText('That took too long. Please try again.');
 
     await pressButton('Send report');
 

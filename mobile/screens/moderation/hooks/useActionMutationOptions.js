@@ -26,7 +26,8 @@ export const useActionMutationOptions = (item, action) => {
     onSuccess: ({ isApplied }) => {
       if (isApplied) showToast(t(`moderation.actions.${action}.done`));
       else showToast(t('moderation.conflict'), 'info');
-      refreshAllQueries(queryClient);
+      // The mutation stays pending until the item has reloaded, which prevents a second tap.
+      return refreshAllQueries(queryClient);
     },
   };
 };

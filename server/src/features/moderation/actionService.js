@@ -47,11 +47,13 @@ const checkAction = async (tx, request) => {
   }
 };
 
-const enqueueFollowUp = async (tx, followUp) => {
-  const jobKey = randomUUID();
+const enqueueFollowUps = async (tx, tasks) => {
+  const followUps = tasks.map((task) => ({ ...task, jobKey: randomUUID() }));
   const runAt = addMilliseconds(tx.clock.now(), MINUTE_MS);
-  await enqueueJob(tx.db, followUp.taskName, followUp.payload, { jobKey, runAt });
-  return { ...followUp, jobKey };
+  for (const { taskName, payload, jobKey } of followUps) {
+    await enqueueJob(tx.db, taskName, payload, { jobKey, runAt });
+  }
+  return followUps;
 };
 
 // It runs before the response, so the action has its full effect by then. The job is the retry.
@@ -65,14 +67,11 @@ const runFollowUp = async (context, { taskName, payload, jobKey }) => {
 };
 
 export const applyAction = async (context, moderator, input) => {
-  const enqueuedFollowUps = [];
-  await runTransaction(context, async (tx) => {
+  const followUps = await runTransaction(context, async (tx) => {
     const request = { ...(await lockCase(tx, input)), moderator, input };
     await checkAction(tx, request);
     await updateCase(tx.db, input.targetId, { version: request.moderationCase.version + 1 });
-    for (const followUp of await ACTION_HANDLERS[input.action](tx, request)) {
-      enqueuedFollowUps.push(await enqueueFollowUp(tx, followUp));
-    }
+    return enqueueFollowUps(tx, await ACTION_HANDLERS[input.action](tx, request));
   });
-  for (const followUp of enqueuedFollowUps) await runFollowUp(context, followUp);
+  for (const followUp of followUps) await runFollowUp(context, followUp);
 };

@@ -87,6 +87,24 @@ describe('POST /reports', () => {
     ]);
   });
 
+  it('does not deadlock with edits, replies and blocks in the same thread', async () => {
+    const { author, viewer, reporters, target, path } = await createPostFixture();
+    const reply = { ...(await createTestReply(viewer, target)), type: 'reply' };
+
+    const responses = await Promise.all(
+      reporters.flatMap((reporter) => [
+        sendReport(reporter, reply),
+        sendReport(reporter, target),
+        author.api.patch(path, { body: '换汇', tags: ['a', 'b'] }),
+        viewer.api.patch(`/replies/${reply.id}`, { body: '代写' }),
+        reporter.api.post(`${path}/replies`, { body: '刷单' }),
+        viewer.api.put(`/blocks/${author.id}`),
+      ]),
+    );
+
+    expect(responses.filter(({ status }) => status >= 500)).toEqual([]);
+  });
+
   it('returns 404 for content that the reporter cannot see', async () => {
     const { viewer, target } = await createPostFixture();
     await applyTestAction(moderator, target, 'hide');
@@ -118,6 +136,16 @@ describe('an auto-hidden target', () => {
     const { body } = await author.api.patch(path, { body: 'Edited' });
 
     expect(body).toMatchObject({ body: 'Edited', status: 'hidden' });
+  });
+
+  it('leaves search', async () => {
+    const { viewer, reporters, target } = await createPostFixture();
+    const searchPath = `/search?cityId=${viewer.cityId}&q=test&type=post`;
+    expect((await viewer.api.get(searchPath)).body.items).toHaveLength(1);
+
+    await createTestReports(reporters, target);
+
+    expect((await viewer.api.get(searchPath)).body.items).toEqual([]);
   });
 
   it('has no preview card', async () => {
