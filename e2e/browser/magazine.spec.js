@@ -54,33 +54,29 @@ test('shows the desk and the editor', async ({ page, t, openApp, captureScreen }
   await captureScreen('article-editor');
 });
 
-test('saves both texts after an edit conflict', async ({
-  page,
-  t,
-  language,
-  openApp,
-  captureScreen,
-}) => {
-  const editor = await createUser({ role: 'editor' });
-  const draft = await requireSuccess(
-    editor.api.post('/articles', { titleZh: `湖边散步路线 ${language}` }),
-  );
-  const path = `/articles/${draft.id}`;
-  await openApp(editor);
-  await openDesk(page, t);
-  await page.getByRole('button', { name: draft.titleZh }).click();
-  await page.getByRole('tab', { name: '中文' }).click();
+test(
+  'saves both texts after an edit conflict',
+  { tag: '@english-only' },
+  async ({ page, t, openApp, captureScreen }) => {
+    const editor = await createUser({ role: 'editor' });
+    const draft = await requireSuccess(editor.api.post('/articles', { titleZh: '湖边散步路线' }));
+    const path = `/articles/${draft.id}`;
+    await openApp(editor);
+    await openDesk(page, t);
+    await page.getByRole('button', { name: draft.titleZh }).click();
+    await page.getByRole('tab', { name: '中文' }).click();
 
-  await requireSuccess(editor.api.patch(path, { bodyZh: '傍晚去，正好看日落。' }));
-  await fillField(page, t, 'bodyZh', '清晨去，人最少。');
-  await expect(page.getByText('傍晚去，正好看日落。')).toBeVisible();
-  await captureScreen('article-conflict');
-  await getButton(page, t('magazine.conflict.resolve')).click();
+    await requireSuccess(editor.api.patch(path, { bodyZh: '傍晚去，正好看日落。' }));
+    await fillField(page, t, 'bodyZh', '清晨去，人最少。');
+    await expect(page.getByText('傍晚去，正好看日落。')).toBeVisible();
+    await captureScreen('article-conflict');
+    await getButton(page, t('magazine.conflict.resolve')).click();
 
-  await expect
-    .poll(async () => (await editor.api.get(path)).body.bodyZh)
-    .toBe('清晨去，人最少。\n\n傍晚去，正好看日落。');
-});
+    await expect
+      .poll(async () => (await editor.api.get(path)).body.bodyZh)
+      .toBe('清晨去，人最少。\n\n傍晚去，正好看日落。');
+  },
+);
 
 test(
   'writes, previews and publishes an article',

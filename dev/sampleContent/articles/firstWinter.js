@@ -2,8 +2,8 @@ export default {
   ageHours: 9,
   cover: ['snowStreet', 1],
   image: ['hotPot', 2],
-  titleZh: '在多伦多的第一个冬天，这样过就不难',
-  titleEn: 'Your first Toronto winter, made easier',
+  titleZh: '在多伦多，第一个冬天怎么过',
+  titleEn: 'How to get through your first Toronto winter',
   buildBodyZh: ({ links, buildImage }) => `
 刚来的人问得最多的一句话是：“到底有多冷？”其实难熬的不是温度，是风、湿鞋和下午五点就黑的天。这三样都有办法。
 

@@ -58,6 +58,35 @@ describe('autosave', () => {
     await waitFor(() => expect(draft.bodyEn).toBe('Offline text'));
   });
 
+  test('keeps input typed during a save when the editor closes offline', async () => {
+    const draft = buildDraft();
+    const server = createFakeServer({ user: { role: 'editor' }, records: { articles: [draft] } });
+    let resumeSave;
+    const axiosAdapter = async (config) => {
+      if (config.method === 'patch' && !resumeSave)
+        await new Promise((resolve) => (resumeSave = resolve));
+      return server.transport.axiosAdapter(config);
+    };
+    const options = {
+      server,
+      params: { id: draft.id },
+      adapters: { transport: { ...server.transport, axiosAdapter } },
+    };
+    const { adapters, unmount } = await renderScreen('ArticleEditor', options);
+    await typeText('English text', 'First text');
+    await waitFor(() => expect(resumeSave).toBeDefined());
+    await typeText('English text', 'Second text');
+    act(() => adapters.network.setOnline(false));
+    await pressButton('Back');
+    resumeSave();
+    await waitUntilStored('"version":2');
+    unmount();
+
+    await renderScreen('ArticleEditor', options);
+
+    await waitFor(() => expect(draft.bodyEn).toBe('Second text'));
+  });
+
   test('keeps edits of a published article on the device only', async () => {
     const { server } = await openEditor(buildArticle());
 

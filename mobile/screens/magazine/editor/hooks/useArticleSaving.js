@@ -2,12 +2,14 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useId, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDraft } from '../../../../hooks/useDraft';
 import { isClientError } from '../../../../services/ApiError';
 import { createArticle, deleteArticle, updateArticle } from '../../../../services/articlesApi';
 import { showErrorToast, showToast } from '../../../../utils/toast';
 import { cacheSavedArticle, evictDeletedArticle } from '../../hooks/articleCache';
-import { compareVersions, getDraftKind } from '../articleFields';
+import { compareVersions } from '../articleFields';
+import { useArticleDraft } from './useArticleDraft';
+
+const FIRST_VERSION = 1;
 
 /**
  * Sends the form to the server. `article` is the server's version that the form is based on.
@@ -19,7 +21,7 @@ export const useArticleSaving = (initialArticle, articleForm) => {
   const { form, coverUploads, getValues, setField, addImages } = articleForm;
   const [article, setArticle] = useState(initialArticle);
   const [conflict, setConflict] = useState(null);
-  const draft = useDraft(getDraftKind(article.id));
+  const { draft, rebaseDraft } = useArticleDraft(article, articleForm);
 
   // Requests in one scope run in sequence. A queued one starts before the next render, so it reads
   // the version from a ref.
@@ -28,6 +30,7 @@ export const useArticleSaving = (initialArticle, articleForm) => {
   const unconfirmedRef = useRef(undefined);
 
   const setBase = (serverArticle) => {
+    rebaseDraft(serverArticle);
     baseRef.current = serverArticle;
     unconfirmedRef.current = undefined;
     setArticle(serverArticle);
@@ -42,7 +45,8 @@ export const useArticleSaving = (initialArticle, articleForm) => {
       if (id) return await updateArticle(id, { ...body, version });
       return await draft.submit({
         create: (config) => createArticle(body, config),
-        update: (createdArticle) => updateArticle(createdArticle.id, body),
+        update: (createdArticle) =>
+          updateArticle(createdArticle.id, { ...body, version: FIRST_VERSION }),
       });
     } catch (error) {
       if (!isClientError(error))
@@ -76,11 +80,7 @@ export const useArticleSaving = (initialArticle, articleForm) => {
   const saveMutation = useMutation({
     scope,
     mutationFn: ({ status }) => coverUploads.submit((coverIds) => sendForm(status, coverIds)),
-    onSuccess: (savedArticle) => {
-      // Also runs after the screen has closed. An open form writes any newer input again.
-      draft.clear();
-      setBase(savedArticle);
-    },
+    onSuccess: setBase,
     onError: handleSaveError,
   });
 

@@ -35,12 +35,16 @@ export const useAutosave = ({ values, draftState }, saving) => {
     if (!isDue) return undefined;
     const save = () => mutate({ values, version: article.version });
     const timer = setTimeout(save, isRetry ? RETRY_DELAY_MS : AUTOSAVE_DELAY_MS);
-    const unsubscribe = navigation.addListener('beforeRemove', save);
-    return () => {
-      clearTimeout(timer);
-      unsubscribe();
-    };
-  }, [isDue, isRetry, values, article.version, mutate, navigation]);
+    return () => clearTimeout(timer);
+  }, [isDue, isRetry, values, article.version, mutate]);
+
+  const isPublishing = isPending && lastAttempt.status === 'published';
+  const shouldSaveOnLeave = isAllowed && hasChanges && !isPublishing;
+
+  useEffect(() => {
+    if (!shouldSaveOnLeave) return undefined;
+    return navigation.addListener('beforeRemove', () => mutate({}));
+  }, [shouldSaveOnLeave, mutate, navigation]);
 
   if (!hasChanges) return article.id ? 'saved' : 'empty';
   return isPending || (isDue && !isRetry) ? 'saving' : 'onDevice';
