@@ -5,11 +5,13 @@ import { html, raw } from 'hono/html';
 import { detectFromHeader, detectFromQuery } from 'hono/language';
 
 const STYLE_SHEET = readFileSync(new URL('./page.css', import.meta.url), 'utf8');
+const LOGO_BASE64 = readFileSync(new URL('./logo.png', import.meta.url), 'base64');
+const LOGO_URL = `data:image/png;base64,${LOGO_BASE64}`;
 
 const PAGE_HEADERS = {
   'Cache-Control': 'no-store',
   'Content-Security-Policy':
-    "default-src 'none'; img-src 'self'; style-src 'unsafe-inline'; frame-ancestors 'none'",
+    "default-src 'none'; img-src 'self' data:; style-src 'unsafe-inline'; frame-ancestors 'none'",
   'Referrer-Policy': 'no-referrer',
 };
 
@@ -49,10 +51,11 @@ export const sendPage = (c, { reader, title, head, content, styleSheet = '', sta
           <meta charset="utf-8" />
           <meta name="viewport" content="width=device-width, initial-scale=1" />
           <title>${title}</title>
+          <link rel="icon" href="${LOGO_URL}" />
           ${head} ${raw(`<style>${STYLE_SHEET}${styleSheet}</style>`)}
         </head>
         <body>
-          <header>故知 Guzhi</header>
+          <header><img src="${LOGO_URL}" alt="" />故知 Guzhi</header>
           <main>${content}</main>
         </body>
       </html>`,

@@ -34,6 +34,9 @@ main {
 }
 
 header {
+  display: flex;
+  align-items: center;
+  gap: 8px;
   padding-bottom: 0;
   color: var(--primary);
   font-size: 20px;
@@ -65,6 +68,11 @@ img {
   height: auto;
   border-radius: 12px;
   object-fit: cover;
+}
+
+header img {
+  width: 32px;
+  border-radius: 0;
 }
 
 .secondary {
