@@ -62,8 +62,8 @@ const SearchScreen = ({ navigation, route }) => {
 };
 
 const styles = StyleSheet.create({
-  field: { flex: 1 },
-  tabs: { marginHorizontal: spacing.md, marginVertical: spacing.sm },
+  field: { flex: 1, marginVertical: spacing.sm },
+  tabs: { marginHorizontal: spacing.md, marginTop: spacing.xs, marginBottom: spacing.sm },
 });
 
 export default SearchScreen;

@@ -37,7 +37,7 @@ const SearchSuggestions = ({ cityId, onSelect }) => {
       />
       <SuggestionGroup
         title={t('search.topics')}
-        suggestions={tags.slice(0, MAX_TOPIC_COUNT).map((tag) => tag.name)}
+        suggestions={tags.slice(0, MAX_TOPIC_COUNT)}
         onSelect={onSelect}
       />
       <AppText variant="small" color="textSecondary">

@@ -21,6 +21,7 @@ export const useSearchResults = (params) =>
   usePagedQuery({
     queryKey: [...LIST_KEYS[params.type], 'search', params],
     fetchPage: ({ cursor, signal }) => getSearchResults({ ...params, cursor }, { signal }),
+    enabled: params.q !== '',
     placeholderData: keepPreviousResults,
     meta: { isTransient: true },
   });

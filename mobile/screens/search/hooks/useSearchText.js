@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 
 // The field itself is never cut, because that would break pinyin that is being composed.
-const toSearchText = (input) =>
+export const toSearchText = (input) =>
   [...splitGraphemes(input.trim())].slice(0, MAX_LENGTH.searchQuery).join('');
 
 /** `searchText` follows `input` after a pause in typing, and at once when submitted or cleared. */

@@ -45,7 +45,7 @@ describe('posts', () => {
 });
 
 describe('places', () => {
-  it.each(['重庆', 'chongqing', 'chong qing', 'xiaomian', 'cqxm', 'lius', 'spadina'])(
+  it.each(['重庆', 'chongqing', 'chong qing', 'xiaomian', 'cqxm', 'lius', 'liusnood', 'spadina'])(
     'finds a place by %j',
     async (query) => {
       const creator = await createTestUser(server);

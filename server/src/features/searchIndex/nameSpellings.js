@@ -8,8 +8,9 @@ const listPinyinSpellings = (hanText) => {
   return [...suffixes, syllables.map(([initial]) => initial).join('')];
 };
 
-/** The ways in which people type a place's name: as written, without apostrophes, and in pinyin. */
+/** How people type a place's name: as written, without apostrophes or spaces, and in pinyin. */
 export const listNameSpellings = (name) => {
   const hanRuns = foldText(name).match(/\p{sc=Han}+/gu) ?? [];
-  return [...new Set([name, name.replace(/['’]/g, ''), ...hanRuns.flatMap(listPinyinSpellings)])];
+  const shortenedNames = [name.replace(/['’]/g, ''), name.replace(/[^\p{L}\p{N}]/gu, '')];
+  return [...new Set([name, ...shortenedNames, ...hanRuns.flatMap(listPinyinSpellings)])];
 };
