@@ -318,7 +318,6 @@ CREATE TABLE "places" (
 	"city_id" uuid NOT NULL,
 	"name_zh" text,
 	"name_en" text,
-	"name_key" text DEFAULT '' NOT NULL,
 	"category" text NOT NULL,
 	"address" text NOT NULL,
 	"address_key" text,

@@ -24,8 +24,6 @@ export const places = pgTable(
     cityId: defineCityId(),
     nameZh: text(),
     nameEn: text(),
-    // Both names and the pinyin, folded for the name search.
-    nameKey: text().notNull().default(''),
     category: text().notNull(),
     address: text().notNull(),
     // The geocoder finds a place's address under this key.
