@@ -7,7 +7,6 @@ import {
   longitudeSchema,
   pageQuerySchema,
   positionQueryShape,
-  searchTextSchema,
   timestampSchema,
 } from './common.js';
 import { MAX_LENGTH, MIN_REVIEW_LENGTH } from './limits.js';
@@ -58,7 +57,6 @@ export const markerQuerySchema = z.object({
   category: categorySchema.optional(),
   serviceLanguage: serviceLanguageSchema.optional(),
   sort: z.enum(PLACE_SORTS).default('rating'),
-  q: searchTextSchema.optional(),
   ...positionQueryShape,
 });
 

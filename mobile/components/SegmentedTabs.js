@@ -20,7 +20,13 @@ const SegmentedTabs = ({ options, value, onChange, style }) => (
           onPress={() => onChange(option.value)}
           style={styles.tab}
         >
-          <View style={[styles.pill, isSelected && styles.selected]}>
+          <View
+            style={[
+              styles.pill,
+              options.length > 3 && styles.narrow,
+              isSelected && styles.selected,
+            ]}
+          >
             {option.icon && <Icon name={option.icon} size={16} color={color} />}
             <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
               {option.label}
@@ -44,6 +50,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 10,
     borderRadius: radii.pill,
   },
+  narrow: { paddingHorizontal: spacing.xs },
   selected: { backgroundColor: colors.primary },
   label: { flexShrink: 1 },
 });

@@ -18,10 +18,8 @@ import { FakeApiError } from '../FakeApiError.js';
 import { buildPlace, buildReview } from '../placeFactories.js';
 import { createPage, findRecord, removeRecord } from '../records.js';
 
-const filterPlaces = (places, { cityId, category, q = '' }) =>
-  places
-    .filter((place) => place.cityId === cityId && (!category || place.category === category))
-    .filter((place) => `${place.nameZh} ${place.nameEn}`.includes(q));
+const filterPlaces = (places, { cityId, category }) =>
+  places.filter((place) => place.cityId === cityId && (!category || place.category === category));
 
 const resolvePhotos = (records, { mediaIds = [], ...fields }) => ({
   ...fields,

@@ -1,6 +1,6 @@
 // Chromium logs every refused, aborted or offline API request, although the app handles them.
-const HANDLED_API_FAILURE = /status of 4\d\d|ERR_FAILED|ERR_INTERNET_DISCONNECTED/;
-const OFFLINE_SOCKET_FAILURE = /^WebSocket connection .*ERR_INTERNET_DISCONNECTED/;
+const HANDLED_API_FAILURE = /status of 4\d\d|ERR_FAILED/;
+const OFFLINE_FAILURE = /ERR_INTERNET_DISCONNECTED/;
 // A development bundle connects to Metro for reloads, and an exported one has no Metro.
 const METRO_SOCKET_FAILURE = /^WebSocket connection to '[^']+\/(hot|message)' failed/;
 
@@ -11,7 +11,7 @@ export const collectConsoleErrors = (page) => {
 
   const isExpectedError = (text, url) =>
     (apiRequestUrls.has(url) && HANDLED_API_FAILURE.test(text)) ||
-    OFFLINE_SOCKET_FAILURE.test(text) ||
+    OFFLINE_FAILURE.test(text) ||
     METRO_SOCKET_FAILURE.test(text);
 
   page.on('request', (request) => {

@@ -12,29 +12,37 @@ import RatingLabel from './RatingLabel';
 
 const PlaceRow = ({ place, match, onPress }) => {
   const getLocalizedName = useLocalizedName();
+  // A search result shows the name that matched, whatever its language.
+  const name = match?.titles.length === 1 ? match.titles[0].text : getLocalizedName(place);
+  const isAddressMatch = match?.snippet?.source === 'place';
 
   return (
-    <Card onPress={onPress} style={styles.row}>
-      <PlaceCover place={place} iconSize={26} style={styles.cover} />
-      <View style={styles.texts}>
-        <AppText variant="subheading" numberOfLines={2}>
-          <MatchedTitle text={getLocalizedName(place)} match={match} />
-        </AppText>
-        <RatingLabel place={place} />
-        {match?.snippet?.source !== 'place' && (
-          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-            {place.address}
+    <Card onPress={onPress} style={styles.card}>
+      <View style={styles.row}>
+        <PlaceCover place={place} iconSize={26} style={styles.cover} />
+        <View style={styles.texts}>
+          <AppText variant="subheading" numberOfLines={2}>
+            <MatchedTitle text={name} match={match} />
           </AppText>
-        )}
-        <MatchSnippet match={match} />
+          <RatingLabel place={place} />
+          {isAddressMatch ? (
+            <MatchSnippet match={match} />
+          ) : (
+            <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+              {place.address}
+            </AppText>
+          )}
+        </View>
+        {onPress && <Icon name="chevron-forward" size={18} color="textSecondary" />}
       </View>
-      {onPress && <Icon name="chevron-forward" size={18} color="textSecondary" />}
+      {!isAddressMatch && <MatchSnippet match={match} />}
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gutter, padding: spacing.gutter },
+  card: { gap: spacing.xs, padding: spacing.gutter },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gutter },
   cover: { width: 64, height: 64, borderRadius: radii.md },
   texts: { flex: 1 },
 });

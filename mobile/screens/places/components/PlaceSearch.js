@@ -32,7 +32,9 @@ const PlaceSearch = ({ cityId, onSelect, onClose }) => {
         />
         <PagedList
           query={query}
-          renderItem={({ item }) => <PlaceRow place={item} onPress={() => onSelect(item)} />}
+          renderItem={({ item }) => (
+            <PlaceRow place={item} match={item.match} onPress={() => onSelect(item)} />
+          )}
           emptyState={
             <EmptyState
               icon="search"

@@ -3,22 +3,25 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import { getPlaceMarkers, getPlaces } from '../../../services/placesApi';
+import { useSearchResults } from '../../search/hooks/useSearchResults';
+import { toSearchText } from '../../search/hooks/useSearchText';
 import { placeKeys } from './placeCache';
 
 // The key and the cursors of a list by distance reveal the user's position, so it is not persisted.
-const getMeta = (filter) => ({ isTransient: filter.sort === 'distance' || 'q' in filter });
+const getMeta = (filter) => ({ isTransient: filter.sort === 'distance' });
 
-export const usePlaces = (filter, options) =>
+export const usePlaces = (filter) =>
   usePagedQuery({
     queryKey: [...placeKeys.lists, filter],
     fetchPage: ({ cursor, signal }) => getPlaces({ ...filter, cursor }, { signal }),
     meta: getMeta(filter),
-    ...options,
   });
 
 export const usePlaceSearch = (cityId, searchText) => {
-  const q = useDebouncedValue(searchText.trim());
-  return usePlaces({ cityId, q }, { placeholderData: keepPreviousData });
+  const q = toSearchText(useDebouncedValue(searchText));
+  const topPlaces = usePlaces({ cityId });
+  const results = useSearchResults({ cityId, type: 'place', q });
+  return q ? results : topPlaces;
 };
 
 export const usePlaceMarkers = (filter) =>

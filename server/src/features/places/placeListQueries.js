@@ -20,11 +20,10 @@ const distance = sql`(${places.point} <-> ${origin})`;
 
 const isInCity = and(eq(places.cityId, sql.placeholder('cityId')), isPlaceVisible);
 
-// A null `serviceLanguages` or an empty `searchKey` matches every place.
+// A null `serviceLanguages` matches every place.
 const matchesFilters = and(
   isInCity,
   sql`coalesce(${places.serviceLanguages} @> ${sql.placeholder('serviceLanguages')}, true)`,
-  sql`strpos(${places.nameKey}, ${sql.placeholder('searchKey')}) > 0`,
 );
 
 // A GiST scan orders by distance alone. WITH TIES keeps every place that is as far as the last

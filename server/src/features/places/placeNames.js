@@ -7,9 +7,3 @@ const NON_ALPHANUMERIC = /[^\p{L}\p{N}]/gu;
 export const compactName = (name) => foldText(name).replace(NON_ALPHANUMERIC, '');
 
 export const convertToPinyin = (text) => listPinyinSyllables(text).join('');
-
-/** The text in which the name search looks for `compactName(query)`. */
-export const buildNameKey = ({ nameZh, nameEn }) => {
-  const names = [nameZh, nameEn].filter(Boolean).map(compactName);
-  return [...new Set([...names, ...names.map(convertToPinyin)])].join(' ');
-};

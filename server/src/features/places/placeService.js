@@ -8,14 +8,8 @@ import { createOnce } from '../idempotency/createOnce.js';
 import { attachMedia } from '../media/mediaAttachments.js';
 import { consumeRateLimit } from '../rateLimits/rateLimitService.js';
 import { indexContent } from '../searchIndex/searchIndex.js';
-import { buildNameKey } from './placeNames.js';
 import { insertPlace, lockPlace, updatePlaceRow } from './placeQueries.js';
 import { getPlace, listDuplicates } from './placeViews.js';
-
-const buildSearchKeys = (place, city) => ({
-  nameKey: buildNameKey(place),
-  addressKey: getAddressKey(place.address, city),
-});
 
 const checkDuplicates = async (tx, viewer, place) => {
   const candidates = await listDuplicates(tx, viewer, place);
@@ -34,7 +28,7 @@ export const createPlace = async (context, viewer, input, idempotencyKey) => {
     if (!skipDuplicateCheck) await checkDuplicates(tx, viewer, columns);
     await insertPlace(tx.db, {
       ...columns,
-      ...buildSearchKeys(columns, city),
+      addressKey: getAddressKey(columns.address, city),
       id,
       createdBy: viewer.id,
       createdAt: tx.clock.now(),
@@ -56,7 +50,10 @@ export const updatePlace = async (context, viewer, placeId, { mediaIds, ...chang
       );
     }
     if (!hasPlaceName(place)) throw createInputError({ nameZh: { code: 'required' } });
-    await updatePlaceRow(tx.db, placeId, { ...changes, ...buildSearchKeys(place, place.city) });
+    await updatePlaceRow(tx.db, placeId, {
+      ...changes,
+      addressKey: getAddressKey(place.address, place.city),
+    });
     await indexContent(tx.db, 'place', placeId);
     await attachMedia(tx, viewer, { type: 'place', id: placeId }, mediaIds);
   });

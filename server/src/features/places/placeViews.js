@@ -6,7 +6,6 @@ import { requireCity } from '../cities/cityQueries.js';
 import { formatMedia } from '../media/mediaViews.js';
 import { haveSimilarNames } from './nameSimilarity.js';
 import { selectCardPage, selectCardsWithinRadius, selectMarkerPage } from './placeListQueries.js';
-import { compactName } from './placeNames.js';
 import { MAX_REVIEW_PHOTO_COUNT, selectPlaceDetail, selectVisiblePlace } from './placeQueries.js';
 
 const DUPLICATE_SEARCH = { radiusMeters: 50, limit: 500 };
@@ -19,7 +18,7 @@ export const formatPlaceCard = (config, { cover, ratingScore, distance, ...place
 
 const formatMarker = ({ ratingScore, distance, createdAt, ...marker }) => marker;
 
-const buildListValues = async (db, viewer, { q = '', serviceLanguage, ...query }) => {
+const buildListValues = async (db, viewer, { serviceLanguage, ...query }) => {
   const needsCityCentre = query.sort === 'distance' && [query.lat, query.lng].includes(undefined);
   const { lat, lng } = needsCityCentre ? await requireCity(db, query.cityId) : query;
   return {
@@ -27,8 +26,6 @@ const buildListValues = async (db, viewer, { q = '', serviceLanguage, ...query }
     lat,
     lng,
     serviceLanguages: serviceLanguage ? [serviceLanguage] : null,
-    // A query of only punctuation stays as typed, so that it matches nothing instead of everything.
-    searchKey: compactName(q) || q,
     viewerId: viewer.id,
   };
 };
