@@ -1,5 +1,7 @@
 import { refreshPagedQueries } from './pagedCache';
-import { CURRENT_USER_QUERY_KEY } from './queryClient';
+import { CURRENT_USER_QUERY_KEY, RECENT_SEARCHES_QUERY_KEY } from './queryClient';
+
+const OWN_DATA_KEY_PREFIXES = [CURRENT_USER_QUERY_KEY[0], RECENT_SEARCHES_QUERY_KEY[0]];
 
 export const safetyKeys = {
   blocks: ['safety', 'blocks'],
@@ -21,7 +23,7 @@ export const listCachedContentIds = (queryClient, userId) =>
  */
 export const resetContentQueries = (queryClient) =>
   queryClient.resetQueries({
-    predicate: ({ queryKey }) => queryKey[0] !== CURRENT_USER_QUERY_KEY[0],
+    predicate: ({ queryKey }) => !OWN_DATA_KEY_PREFIXES.includes(queryKey[0]),
   });
 
 /** For a change of visibility, which can affect any screen. */
