@@ -16,6 +16,10 @@ import { createTextSchema } from './text.js';
 export const ARTICLE_STATUSES = ['draft', 'published'];
 export const ARTICLE_TEXT_FIELDS = ['titleZh', 'bodyZh', 'titleEn', 'bodyEn'];
 
+export const MAX_BODY_IMAGE_COUNT = 30;
+/** The cover, the images of both bodies, and those that a draft no longer names. */
+export const MAX_ARTICLE_MEDIA_COUNT = 100;
+
 const statusSchema = z.enum(ARTICLE_STATUSES);
 const titleSchema = createTextSchema({ min: 0, max: MAX_LENGTH.title });
 const bodySchema = createTextSchema({ min: 0, max: MAX_LENGTH.articleBody });

@@ -45,8 +45,10 @@
   padding: 16px 0 max(16px, env(safe-area-inset-bottom));
 }
 
-.open-app > * {
-  box-shadow: 0 4px 24px #000000a0;
+.shared:has(.prose) + .open-app {
+  margin-inline: -16px;
+  padding-inline: 16px;
+  background: linear-gradient(transparent, var(--background) 16px);
 }
 
 .notice {
