@@ -18,6 +18,8 @@ export const authorizeRequest = async (context, route, authorization) => {
   if (STAFF_ROLES.includes(access) && viewer.role !== access) {
     throw new ApiError('forbidden', `role (${viewer.role}) must be ${access}`);
   }
+  // The queue shows hidden content and reporters' notes.
+  if (access === 'moderator' && viewer.status === 'suspended') throw createSuspendedError();
   if (isWrite && access !== 'session' && !isOnboarded(viewer)) {
     throw new ApiError('onboarding_required', 'set displayName and cityId with PATCH /me first');
   }

@@ -41,6 +41,14 @@ describe('suspend', () => {
     expect((await sendPost(author)).status).toBe(201);
   });
 
+  it("ends a moderator's access to the queue", async () => {
+    const otherModerator = await createTestModerator(server);
+
+    await applyTestAction(moderator, { type: 'user', id: otherModerator.id }, 'suspend');
+
+    expect((await otherModerator.api.get('/moderation/queue')).status).toBe(403);
+  });
+
   it('gives the author its reason', async () => {
     const { author, target } = await createPostFixture();
 
