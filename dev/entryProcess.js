@@ -19,8 +19,7 @@ export const spawnEntryProcess = (entryName, { env, isDiskFull }) => {
     waitForLogEntry: (message) =>
       new Promise((resolve, reject) => {
         logLines.on('line', (line) => {
-          const entry = JSON.parse(line);
-          if (entry.msg === message) resolve(entry);
+          if (line.includes(`"msg":"${message}"`)) resolve(JSON.parse(line));
         });
         exit.then((status) => reject(new Error(`${entryName} exited with status ${status}`)));
       }),
