@@ -164,8 +164,10 @@ describe('PlacePickerField', () => {
   it('reports the place that the user finds by name', async () => {
     const { id, cityId } = buildPlace();
     const names = { nameZh: null, nameEn: 'Maple Dental' };
+    const titles = [{ text: names.nameEn, highlights: [{ start: 0, end: 5 }] }];
+    const result = buildPlace({ id, ...names, type: 'place', match: { titles, snippet: null } });
     const server = createFakeServer({
-      records: { places: [buildPlace(), buildPlace({ id, ...names })] },
+      records: { places: [buildPlace()], searchResults: [result] },
     });
     const onChange = jest.fn();
     await renderWithProviders(
