@@ -120,7 +120,15 @@ const CONVERTERS = {
   }),
 };
 
-export const parseMarkdown = (markdown) => convertTokens(marked.lexer(markdown));
+export const parseMarkdown = (markdown) => {
+  try {
+    return convertTokens(marked.lexer(markdown));
+  } catch (error) {
+    // Thousands of nested quotes or lists overflow the lexer's stack.
+    if (error instanceof RangeError) return createParagraphs([createText(markdown)]);
+    throw error;
+  }
+};
 
 export const buildImageMarkdown = (mediaId, caption = '') => `![${caption}](media:${mediaId})`;
 
