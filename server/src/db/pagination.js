@@ -1,3 +1,4 @@
+import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE } from '@guzhi/contract/limits';
 import { asc, desc, sql } from 'drizzle-orm';
 import * as z from 'zod';
 
@@ -14,6 +15,12 @@ const CURSOR_VALUE_SCHEMAS = {
   PgTimestamp: z.iso.datetime().refine((timestamp) => !timestamp.startsWith('0000')),
   PgUUID: z.guid(),
 };
+
+// With a parameter as LIMIT, PostgreSQL plans a long list again for each request, which takes as
+// long as running it. So LIMIT is a literal, and these few sizes bound the number of statements.
+const STATEMENT_PAGE_SIZES = [1, 6, DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE];
+
+const roundUpPageSize = (limit) => STATEMENT_PAGE_SIZES.find((size) => size >= limit) ?? limit;
 
 const buildCursorSchema = (sortColumns) =>
   z.tuple(Object.values(sortColumns).map((column) => CURSOR_VALUE_SCHEMAS[column.columnType]));
@@ -33,7 +40,8 @@ const decodeCursor = (cursor, cursorSchema) => {
  *
  * `sortColumns` maps selected field names to their columns; together they must be unique.
  * When one is an SQL expression, `cursorSchema` gives the zod tuple of their values.
- * `buildQuery(db, cursorFilter)` returns the select, with `cursorFilter` in its where clause.
+ * `buildQuery(db, cursorFilter, rowCount)` returns the select, with `cursorFilter` in its where
+ * clause. `rowCount` is the SQL of its limit, for a subquery that needs the same one.
  */
 export const definePageQuery = ({
   name,
@@ -49,27 +57,35 @@ export const definePageQuery = ({
     ? sql`${columns} > ${placeholders}`
     : sql`${columns} < ${placeholders}`;
 
-  const defineVariant = (suffix, filter) =>
-    definePreparedQuery(`${name}_${suffix}`, (db) =>
-      buildQuery(db, filter)
-        .orderBy(...columns.map((column) => (isAscending ? asc(column) : desc(column))))
-        .limit(sql.placeholder('rowCount')),
-    );
-  const selectFirstPage = defineVariant('first_page');
-  const selectNextPage = defineVariant('next_page', cursorFilter);
+  const statements = new Map();
+  const getStatement = (suffix, filter, limit) => {
+    // One extra row tells whether another page exists.
+    const rowCount = roundUpPageSize(limit) + 1;
+    const statementName = `${name}_${suffix}_${rowCount}`;
+    if (!statements.has(statementName)) {
+      const rowCountSql = sql.raw(String(rowCount));
+      const buildPageQuery = (db) =>
+        buildQuery(db, filter, rowCountSql)
+          .orderBy(...columns.map((column) => (isAscending ? asc(column) : desc(column))))
+          .limit(rowCountSql);
+      statements.set(statementName, definePreparedQuery(statementName, buildPageQuery));
+    }
+    return statements.get(statementName);
+  };
 
-  const selectRows = (db, cursor, values) => {
-    if (!cursor) return selectFirstPage(db, values);
+  const selectRows = (db, { cursor, limit, ...values }) => {
+    if (!cursor) return getStatement('first_page', undefined, limit)(db, values);
     const cursorEntries = decodeCursor(cursor, cursorSchema).map((value, index) => [
       placeholders[index].name,
       value,
     ]);
+    const selectNextPage = getStatement('next_page', cursorFilter, limit);
     return selectNextPage(db, { ...values, ...Object.fromEntries(cursorEntries) });
   };
 
-  return async (db, { cursor, limit, ...values }) => {
-    // One extra row tells whether another page exists.
-    const rows = await selectRows(db, cursor, { ...values, rowCount: limit + 1 });
+  return async (db, request) => {
+    const { limit } = request;
+    const rows = await selectRows(db, request);
     const items = rows.slice(0, limit);
     const hasNextPage = rows.length > limit;
     const nextCursor = hasNextPage

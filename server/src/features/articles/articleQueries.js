@@ -39,22 +39,22 @@ export const selectArticleCards = (db, extraFields) =>
     .from(articles)
     .leftJoin(cities, eq(cities.id, articles.cityId));
 
-const selectNewestIds = (db, cityFilter, cursorFilter) =>
+const selectNewestIds = (db, cityFilter, cursorFilter, rowCount) =>
   db
     .select({ id: articles.id })
     .from(articles)
     .where(and(sql`${articles.status} = 'published'`, cityFilter, cursorFilter))
     .orderBy(desc(articles.publishedAt), desc(articles.id))
-    .limit(sql.placeholder('rowCount'));
+    .limit(rowCount);
 
 export const selectMagazinePage = definePageQuery({
   name: 'magazine',
   sortColumns: { publishedAt: articles.publishedAt, id: articles.id },
-  buildQuery: (db, cursorFilter) => {
+  buildQuery: (db, cursorFilter, rowCount) => {
     // Each half reads one page from its index. An OR would sort all of the city's articles.
     const candidateIds = unionAll(
-      selectNewestIds(db, eq(articles.cityId, sql.placeholder('cityId')), cursorFilter),
-      selectNewestIds(db, isNull(articles.cityId), cursorFilter),
+      selectNewestIds(db, eq(articles.cityId, sql.placeholder('cityId')), cursorFilter, rowCount),
+      selectNewestIds(db, isNull(articles.cityId), cursorFilter, rowCount),
     );
     return selectArticleCards(db).where(and(inArray(articles.id, candidateIds), isArticleVisible));
   },

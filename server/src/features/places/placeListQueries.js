@@ -28,9 +28,9 @@ const matchesFilters = and(
 
 // A GiST scan orders by distance alone. WITH TIES keeps every place that is as far as the last
 // one, so that the outer query can order them by id without losing any between two pages.
-const buildNearestFilter = (filter) => sql`${places.id} = any(array(
+const buildNearestFilter = (filter, rowCount) => sql`${places.id} = any(array(
   select ${places.id} from ${places} where ${filter}
-  order by ${distance} fetch first (${sql.placeholder('rowCount')}) rows with ties
+  order by ${distance} fetch first ${rowCount} rows with ties
 ))`;
 
 const SORTS = {
@@ -49,12 +49,12 @@ const SORTS = {
 const defineListQuery = (name, fields) => {
   const defineSortQueries = (scope, scopeFilter) => {
     const entries = Object.entries(SORTS).map(([sort, options]) => {
-      const buildQuery = (db, cursorFilter) => {
+      const buildQuery = (db, cursorFilter, rowCount) => {
         const filter = and(scopeFilter, matchesFilters, cursorFilter);
         return db
           .select({ ...fields, ...options.sortColumns })
           .from(places)
-          .where(sort === 'distance' ? buildNearestFilter(filter) : filter);
+          .where(sort === 'distance' ? buildNearestFilter(filter, rowCount) : filter);
       };
       return [
         sort,

@@ -63,7 +63,7 @@ const defineMatchQuery = (name, selectDocuments, isCandidateVisible) =>
   definePageQuery({
     name,
     sortColumns: { targetTime: searchDocuments.targetTime, id: searchDocuments.targetId },
-    buildQuery: (db, cursorFilter) => {
+    buildQuery: (db, cursorFilter, rowCount) => {
       // OFFSET 0 sorts the candidates first, so that the checks stop when the page is full.
       const matchingIds = sql`array(
         select target_id from (
@@ -71,7 +71,7 @@ const defineMatchQuery = (name, selectDocuments, isCandidateVisible) =>
           where ${hasLeadPattern} ${newestFirst} offset 0
         ) as ${candidates}
         where ${hasEveryPattern} and ${isCandidateVisible}
-        ${newestFirst} limit ${sql.placeholder('rowCount')}
+        ${newestFirst} limit ${rowCount}
       )`;
       return db
         .select({
