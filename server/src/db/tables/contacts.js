@@ -20,7 +20,10 @@ export const contacts = pgTable(
     updatedAt: defineTimestamp().notNull(),
   },
   ({ id, senderId, recipientId, state, updatedAt }) => [
-    uniqueIndex('contacts_pair_index').on(sql`least(${senderId}, ${recipientId})`, sql`greatest(${senderId}, ${recipientId})`),
+    uniqueIndex('contacts_pair_index').on(
+      sql`least(${senderId}, ${recipientId})`,
+      sql`greatest(${senderId}, ${recipientId})`,
+    ),
     index('contacts_sender_index').on(senderId, state, updatedAt, id),
     index('contacts_recipient_index').on(recipientId, state, updatedAt, id),
     defineValueCheck('contacts_state_check', state, ['pending', 'accepted', 'withdrawn']),

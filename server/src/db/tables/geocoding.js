@@ -68,7 +68,9 @@ export const postcodes = pgTable(
 export const localities = pgTable(
   'localities',
   { nameKey: text().notNull(), ...definePosition() },
-  (table) => [primaryKey({ name: 'localities_pk', columns: [table.nameKey, table.lat, table.lng] })],
+  (table) => [
+    primaryKey({ name: 'localities_pk', columns: [table.nameKey, table.lat, table.lng] }),
+  ],
 );
 
 /** The bundled address packages that are loaded, as `name@version`. */

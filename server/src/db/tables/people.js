@@ -21,8 +21,13 @@ export const peopleCells = pgTable(
     memberCount: integer().notNull(),
   },
   ({ cityId, interest, industry, schoolKey, cellId, memberCount }) => [
-    primaryKey({ name: 'people_cells_pk', columns: [cityId, interest, industry, schoolKey, cellId] }),
-    index('people_cells_empty_index').on(memberCount).where(sql`${memberCount} = 0`),
+    primaryKey({
+      name: 'people_cells_pk',
+      columns: [cityId, interest, industry, schoolKey, cellId],
+    }),
+    index('people_cells_empty_index')
+      .on(memberCount)
+      .where(sql`${memberCount} = 0`),
   ],
 );
 
@@ -32,7 +37,9 @@ export const peopleSchools = pgTable(
   ({ cityId, schoolKey, memberCount }) => [
     primaryKey({ columns: [cityId, schoolKey] }),
     index('people_schools_popularity_index').on(cityId, memberCount, schoolKey),
-    index('people_schools_empty_index').on(memberCount).where(sql`${memberCount} = 0`),
+    index('people_schools_empty_index')
+      .on(memberCount)
+      .where(sql`${memberCount} = 0`),
   ],
 );
 

@@ -45,14 +45,12 @@ export const inheritSuspension = async (
   const { rowCount } = await db.update(users).set({ status: 'suspended' }).where(isNewAccount);
   if (rowCount === 0) return;
 
-  await db
-    .insert(moderationActions)
-    .values({
-      targetType: 'user',
-      targetId: userId,
-      authorId: userId,
-      action: 'suspend',
-      reason: 'previous_suspension',
-      createdAt: clock.now(),
-    });
+  await db.insert(moderationActions).values({
+    targetType: 'user',
+    targetId: userId,
+    authorId: userId,
+    action: 'suspend',
+    reason: 'previous_suspension',
+    createdAt: clock.now(),
+  });
 };
