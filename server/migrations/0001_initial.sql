@@ -61,6 +61,8 @@ CREATE TABLE "cities" (
 	"name_zh_hant" text NOT NULL,
 	"name_en" text NOT NULL,
 	"region" text,
+	"region_zh" text,
+	"region_zh_hant" text,
 	"country_code" text NOT NULL,
 	"lat" double precision NOT NULL,
 	"lng" double precision NOT NULL,

@@ -9,6 +9,8 @@ export const cities = pgTable('cities', {
   nameZhHant: text().notNull(),
   nameEn: text().notNull(),
   region: text(),
+  regionZh: text(),
+  regionZhHant: text(),
   countryCode: text().notNull(),
   lat: doublePrecision().notNull(),
   lng: doublePrecision().notNull(),
