@@ -1,13 +1,16 @@
 -- Keeps people_cells, people_schools and people_interests equal to the users who are in People,
--- whichever feature changes a user. It runs once a statement, so a bulk insert updates each count
--- once. Users are anonymised and never deleted, so there is no DELETE trigger.
+-- whichever feature changes a user. Users are anonymised and never deleted, so there is no DELETE
+-- trigger.
 CREATE FUNCTION sync_people_tables() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE
   old_members users[] := '{}';
-  new_members users[] := ARRAY(SELECT new_users::users FROM new_users WHERE is_in_people);
+  new_members users[];
 BEGIN
-  IF TG_OP = 'UPDATE' THEN
-    old_members := ARRAY(SELECT old_users::users FROM old_users WHERE is_in_people);
+  IF TG_OP = 'INSERT' THEN
+    new_members := ARRAY(SELECT new_users::users FROM new_users WHERE is_in_people);
+  ELSE
+    old_members := ARRAY(SELECT OLD WHERE OLD.is_in_people);
+    new_members := ARRAY(SELECT NEW WHERE NEW.is_in_people);
   END IF;
   IF old_members = new_members THEN
     RETURN NULL;
@@ -49,9 +52,12 @@ BEGIN
   RETURN NULL;
 END
 $$;--> statement-breakpoint
+-- Runs once a statement, so that a bulk insert updates each count once.
 CREATE TRIGGER users_insert_people_trigger AFTER INSERT ON users
 REFERENCING NEW TABLE AS new_users
 FOR EACH STATEMENT EXECUTE FUNCTION sync_people_tables();--> statement-breakpoint
-CREATE TRIGGER users_update_people_trigger AFTER UPDATE ON users
-REFERENCING OLD TABLE AS old_users NEW TABLE AS new_users
-FOR EACH STATEMENT EXECUTE FUNCTION sync_people_tables();
+-- Runs at commit. Unrelated members share count rows, so a transaction that held one while it
+-- waited for a post or a report could deadlock with another member's.
+CREATE CONSTRAINT TRIGGER users_update_people_trigger AFTER UPDATE ON users
+DEFERRABLE INITIALLY DEFERRED
+FOR EACH ROW EXECUTE FUNCTION sync_people_tables();
