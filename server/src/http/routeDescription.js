@@ -2,13 +2,20 @@ import { errorSchema, idempotencyHeadersSchema } from '@guzhi/contract/common';
 
 const describeJson = (schema) => ({ 'application/json': { schema } });
 
-export const getSuccessStatus = (route) => route.status ?? (route.response ? 200 : 204);
+const describeSuccessContent = ({ response, contentTypes }) => {
+  if (response) return describeJson(response);
+  return contentTypes && Object.fromEntries(contentTypes.map((contentType) => [contentType, {}]));
+};
+
+export const getSuccessStatus = ({ status, response, contentTypes }) =>
+  status ?? (response || contentTypes ? 200 : 204);
 
 /** Turns a route definition into its OpenAPI operation. */
 export const describeRoute = (route) => ({
   method: route.method,
   path: route.path.replace(/:(\w+)/g, '{$1}'),
   summary: route.summary,
+  tags: [route.path.split('/')[1]],
   security: route.access === 'public' ? [] : [{ session: [] }],
   request: {
     params: route.params,
@@ -19,7 +26,7 @@ export const describeRoute = (route) => ({
   responses: {
     [getSuccessStatus(route)]: {
       description: 'Success',
-      content: route.response && describeJson(route.response),
+      content: describeSuccessContent(route),
     },
     default: { description: 'Error', content: describeJson(errorSchema) },
   },
