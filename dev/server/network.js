@@ -32,7 +32,13 @@ export const findFreePort = async (preferredPort = 0) => {
 
 /** Serves a Hono app on a free port that only this machine reaches. */
 export const serveOnLoopback = async (app) => {
-  const server = serve({ fetch: app.fetch, hostname: LOOPBACK_ADDRESS, port: 0 });
+  const server = serve({
+    fetch: app.fetch,
+    hostname: LOOPBACK_ADDRESS,
+    port: 0,
+    // A Jest worker that blocks past the default 5 s would reuse a connection as it closes.
+    serverOptions: { keepAliveTimeout: 0 },
+  });
   await once(server, 'listening');
   return {
     url: `http://${LOOPBACK_ADDRESS}:${server.address().port}`,
