@@ -1,5 +1,6 @@
 const MAX_RANGE_SPAN = 100;
 const MAX_SHORT_RANGE_SPAN = 6;
+const MAX_CANADIAN_RANGE_SPAN = 10;
 
 // In Queens and Hawaii, 136-20 is one house number, also written 13620.
 const HYPHENATED_NUMBER_AREAS = [
@@ -51,8 +52,10 @@ export const listHouseNumbers = (text, city) => {
   const { first, separator, second, joined } = parts;
   if (!separator) return [first];
 
-  // The unit comes first in the Canadian 5-280.
-  if (city.countryCode === 'CA') return [second];
+  // The unit comes first in the Canadian 5-280, but 5418-20 can also be a range.
+  if (city.countryCode === 'CA') {
+    return isRange(parts, MAX_CANADIAN_RANGE_SPAN) ? [second, first] : [second];
+  }
 
   const numbers = isRange(parts) ? [first, second] : [second, first];
   if (!isHyphenatedNumber(text, city)) return numbers;

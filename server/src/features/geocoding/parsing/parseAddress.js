@@ -1,21 +1,24 @@
-import { foldAddress, removeUnits } from './addressText.js';
+import { foldAddress, normalizeHouseNumber, removeUnits } from './addressText.js';
 import { HOUSE_NUMBER_SOURCE, listHouseNumbers, NO_HOUSE_NUMBER } from './houseNumber.js';
 import { listJapaneseInterpretations } from './japaneseAddress.js';
 import { extractPostcode } from './postcode.js';
 import { parseStreet, splitWords } from './street.js';
-import { DIRECTIONS, STREET_TYPES } from './streetWords.js';
+import { isStreetSuffix, STREET_TYPES } from './streetWords.js';
 
 const MAX_STREET_WORD_COUNT = 8;
 const MAX_INTERPRETATION_COUNT = 16;
 
-/** Elsewhere the number can also follow the street, as in Kantstraße 12. */
+/** Elsewhere the number can also follow a street without a type word, as in Kantstraße 12. */
 const NUMBER_FIRST_COUNTRIES = ['AU', 'CA', 'FR', 'GB', 'IE', 'MY', 'NZ', 'SG', 'US'];
 
 const HOUSE_NUMBER = new RegExp(String.raw`\b(${HOUSE_NUMBER_SOURCE})\b号?`);
 
+// A comma, or the end of the city's name in 多伦多Spadina Ave.
+const SEGMENT_SEPARATOR = /,|(?<=\p{Script=Han}) ?(?=[a-z])/u;
+
 const splitSegments = (text) =>
   text
-    .split(',')
+    .split(SEGMENT_SEPARATOR)
     .map(splitWords)
     .filter((words) => words.length > 0);
 
@@ -23,7 +26,7 @@ const hasStreetType = (words) => words.some((word) => STREET_TYPES.has(word));
 
 // "Queen St" ends before "Toronto", but perhaps not before "West".
 const isClearEnd = (street, nextWord) =>
-  !nextWord || (street.type !== '' && !DIRECTIONS.has(nextWord) && !STREET_TYPES.has(nextWord));
+  !nextWord || (street.type !== '' && !isStreetSuffix(nextWord));
 
 // People omit commas, so the street can end after any word. The longest street comes first.
 const listStreetEnds = ([words = [], ...laterSegments]) =>
@@ -42,21 +45,27 @@ const listNumberSplits = (text) =>
     const match = segment[0].match(HOUSE_NUMBER);
     if (!match) return [];
     const startIndex = segment.index + match.index;
+    const [wordsBefore, wordsAfter] = [
+      segment[0].slice(0, match.index),
+      segment[0].slice(match.index + match[0].length),
+    ].map(splitWords);
     return {
       numberText: match[1],
+      isAfterStreet: hasStreetType(wordsBefore) && wordsAfter.length === 0,
       before: splitSegments(text.slice(0, startIndex)),
       after: splitSegments(text.slice(startIndex + match[0].length)),
     };
   });
 
-const interpretNumberSplit = ({ numberText, before, after }, city) => {
+const interpretNumberSplit = ({ numberText, isAfterStreet, before, after }, city) => {
   const houseNumbers = listHouseNumbers(numberText, city);
   const numberFirst = listStreetEnds(after).map((streetEnd) => ({
     ...streetEnd,
     houseNumbers,
     leadingSegments: before,
   }));
-  if (before.length === 0 || NUMBER_FIRST_COUNTRIES.includes(city.countryCode)) return numberFirst;
+  const canFollowStreet = isAfterStreet || !NUMBER_FIRST_COUNTRIES.includes(city.countryCode);
+  if (before.length === 0 || !canFollowStreet) return numberFirst;
 
   const streetFirst = {
     street: parseStreet(before.at(-1)),
@@ -94,7 +103,8 @@ const listInterpretations = (text, city) => {
  * words as `leadingSegments` and `trailingSegments`.
  */
 export const parseAddress = (address, city) => {
-  const { text, codes } = extractPostcode(removeUnits(foldAddress(address)), city.countryCode);
+  const normalizedAddress = removeUnits(normalizeHouseNumber(foldAddress(address)));
+  const { text, codes } = extractPostcode(normalizedAddress, city.countryCode);
   const interpretations = listInterpretations(text, city).slice(0, MAX_INTERPRETATION_COUNT);
   return { codes, interpretations };
 };

@@ -47,6 +47,8 @@ export const DIRECTIONS = indexSpellings([
   'sw southwest',
 ]);
 
+export const isStreetSuffix = (word) => STREET_TYPES.has(word) || DIRECTIONS.has(word);
+
 /** Words that stay part of a street's name, because they also occur before a type (Park Rd). */
 export const NAME_WORDS = indexSpellings([
   '1 first',
