@@ -1,12 +1,12 @@
-// Words are folded: Simplified, lower case and singular.
+// Words are folded: Simplified, lower case and singular. A word can belong to several trades.
 const WORDS_BY_TRADE = {
   dining:
-    '大酒楼 大酒家 大饭店 私房菜 川菜 粤菜 湘菜 点心 小吃 ' +
+    '大酒楼 大酒家 大酒店 大饭店 私房菜 川菜 粤菜 湘菜 中餐 中餐厅 点心 小吃 饺子 ' +
     '酒楼 酒家 餐厅 餐馆 饭店 饭馆 菜馆 面馆 面家 小馆 食府 茶楼 茶餐厅 冰室 海鲜 火锅 烧烤 烧腊 小厨 厨房 美食 料理 ' +
-    'restaurant cafe cuisine kitchen bistro diner dining eatery grill ' +
-    'seafood noodle hot pot hotpot bbq dim sum',
-  drinks: '咖啡 奶茶 茶饮 coffee tea',
-  bakery: '甜品 饼屋 饼家 西饼 面包 烘焙 蛋糕 dessert bakery cake',
+    'restaurant cafe teahouse cuisine kitchen bistro diner dining eatery grill takeaway takeout ' +
+    'seafood noodle dumpling hot pot hotpot bbq dim sum dimsum',
+  drinks: '咖啡 咖啡厅 奶茶 茶饮 cafe teahouse coffee tea bubble boba',
+  bakery: '甜品 饼屋 饼家 西饼 面包 烘焙 蛋糕 cafe dessert bakery cake',
   grocery: '超市 超级市场 市场 便利 杂货 supermarket market mart grocery',
   mall: '广场 商场 商城 plaza mall',
   dental: '牙科 牙医 齿科 口腔 dental dentist dentistry',
@@ -20,13 +20,16 @@ const WORDS_BY_TRADE = {
 };
 
 const WORDS_WITHOUT_TRADE =
-  '有限公司 公司 中心 诊所 事务所 工作室 旗舰店 总店 分店 店 馆 ' +
-  'the and of co company inc ltd limited shop store house centre center clinic office studio chinese';
+  '有限公司 公司 中心 诊所 事务所 工作室 旗舰店 总店 分店 店 馆 医生 氏 ' +
+  'the and of co company corp inc llc ltd limited pte pty dr ' +
+  'shop store house centre center clinic office studio chinese';
 
-/** Maps a word that tells no two businesses apart to the trade that it names, or to null. */
-export const GENERIC_WORD_TRADES = new Map([
-  ...Object.entries(WORDS_BY_TRADE).flatMap(([trade, words]) =>
-    words.split(' ').map((word) => [word, trade]),
-  ),
-  ...WORDS_WITHOUT_TRADE.split(' ').map((word) => [word, null]),
-]);
+const listTrades = (word) =>
+  Object.keys(WORDS_BY_TRADE).filter((trade) => WORDS_BY_TRADE[trade].split(' ').includes(word));
+
+/** Maps each word that does not identify a business to the trades that it names, if any. */
+export const GENERIC_WORD_TRADES = new Map(
+  [...Object.values(WORDS_BY_TRADE), WORDS_WITHOUT_TRADE]
+    .flatMap((words) => words.split(' '))
+    .map((word) => [word, listTrades(word)]),
+);

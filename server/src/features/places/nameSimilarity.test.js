@@ -23,6 +23,13 @@ describe('haveSimilarNames', () => {
     ['鼎泰丰', '鼎太豐'],
     ['金龙酒楼 Golden Dragon', 'Golden Dragon'],
     ['Noodle House', 'noodle-house'],
+    ['Noodle House', 'The Noodle House Restaurant'],
+    ['金龙酒楼', '新金龙大酒店'],
+    ['Golden Dragon', 'New Golden Dragon Restaurant'],
+    ['王医生牙科', '王氏牙科诊所'],
+    ['Dr. Wang Dental', 'Wang Dental Clinic'],
+    ['85°C Bakery Cafe', '85C Bakery'],
+    ['CoCo', 'CoCo Fresh Tea & Juice'],
   ])('matches %s with %s', (first, second) => {
     expect(compareBothWays(first, second)).toEqual([true, true]);
   });
@@ -35,6 +42,9 @@ describe('haveSimilarNames', () => {
     ['张记兰州拉面', '马记兰州拉面'],
     ['Golden Dragon Restaurant', 'Golden Duck Restaurant'],
     ['Pacific Mall Optical', 'Pacific Mall Jewellery'],
+    ['Pacific Mall', 'Pacific Mall Jewellery'],
+    ['Asian Kitchen', 'Asian Legend Restaurant'],
+    ['Golden House', 'Golden Wheat Bakery'],
     ["Lee's Bakery", "Lee's Dental"],
     ["Wang's Kitchen", "Wong's Kitchen"],
     ['Noodle House', 'Tea House'],

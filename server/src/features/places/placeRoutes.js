@@ -17,7 +17,7 @@ export const placeRoutes = [
   {
     method: 'get',
     path: '/places',
-    summary: 'List or search the places of a city',
+    summary: 'List the places of a city',
     query: placeQuerySchema,
     response: createPageSchema(placeCardSchema),
     handle: (context, { viewer, query }) => listPlaces(context, viewer, query),
