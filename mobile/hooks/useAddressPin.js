@@ -1,9 +1,20 @@
+import { computeDistanceM } from '@guzhi/contract/distance';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import { geocodeAddress } from '../services/geocodingApi';
+
+const POSTCODE_RADIUS_M = 3000;
+
+// After a small edit of the address, the earlier pin is more exact than its postcode's centre.
+const selectSuggestedPin = (match, pin) => {
+  if (!match || !pin) return match ?? pin;
+  const isPinInPostcode =
+    match.precision === 'postcode' && computeDistanceM(match, pin) <= POSTCODE_RADIUS_M;
+  return isPinInPostcode ? pin : match;
+};
 
 /** The form values that useAddressPin owns. `record[name]` is the address of a saved record. */
 export const getPinValues = (record, name) => ({
@@ -68,15 +79,18 @@ export const useAddressPin = ({ form, name, city }) => {
   const address = addressText.trim();
   const isPinned = pinnedAddress === address;
   const isSearchCurrent = !isPinned && search.variables === address;
+  const pin = lat === null ? null : { lat, lng };
+  const match = isSearchCurrent ? search.data : undefined;
 
   return {
     control,
     name,
     city,
     address,
-    pin: lat === null ? null : { lat, lng },
+    pin,
     isPinned,
-    match: isSearchCurrent ? search.data : undefined,
+    match,
+    suggestedPin: selectSuggestedPin(match, pin),
     searchError: isSearchCurrent ? search.error : null,
     isSearching: search.isPending,
     isResolving,

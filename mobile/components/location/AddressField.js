@@ -11,15 +11,14 @@ import PinPicker from './PinPicker';
 
 const describeSearch = ({ match, searchError }, t) => {
   if (match) return t('location.search.uncertain');
-  if (searchError?.code === 'address_not_found') return t('errors.codes.address_not_found');
+  if (searchError?.code === 'address_not_found') return t('location.search.notFound');
   return searchError ? t('location.search.failed') : null;
 };
 
 /** An address input with its pin. `addressPin` is the result of useAddressPin. */
 const AddressField = ({ addressPin, ...textFieldProps }) => {
   const { t } = useTranslation();
-  const { control, name, city, address, pin, match, isPinned, isSearching, openPicker } =
-    addressPin;
+  const { control, name, city, address, pin, isPinned, isSearching, openPicker } = addressPin;
   const searchMessage = describeSearch(addressPin, t);
 
   return (
@@ -57,7 +56,7 @@ const AddressField = ({ addressPin, ...textFieldProps }) => {
           city={city}
           address={address}
           instruction={searchMessage ?? t('location.pickerInstruction')}
-          initialPin={match ?? pin}
+          initialPin={addressPin.suggestedPin}
           onConfirm={addressPin.setPin}
           onClose={addressPin.closePicker}
         />

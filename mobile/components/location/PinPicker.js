@@ -19,6 +19,7 @@ const FAR_FROM_CITY_METERS = 100_000;
 const PinPicker = ({ city, address, instruction, initialPin, onConfirm, onClose }) => {
   const { t } = useTranslation();
   const [movedPin, setMovedPin] = useState(null);
+  const [hasMap, setHasMap] = useState(true);
   const { position: devicePosition, failure, isLocating, requestPosition } = usePositionRequest();
   const focus = devicePosition ?? initialPin;
   const pin = movedPin ?? focus;
@@ -68,9 +69,11 @@ const PinPicker = ({ city, address, instruction, initialPin, onConfirm, onClose 
               {address}
             </AppText>
           )}
-          <AppText variant="small" color="textSecondary">
-            {instruction}
-          </AppText>
+          {hasMap && (
+            <AppText variant="small" color="textSecondary">
+              {instruction}
+            </AppText>
+          )}
         </View>
         <LocationMap
           center={focus ?? city}
@@ -78,7 +81,8 @@ const PinPicker = ({ city, address, instruction, initialPin, onConfirm, onClose 
           pin={pin}
           onPinChange={setMovedPin}
           accessibilityLabel={t('location.pickerTitle')}
-          unavailableText={t('location.pickerMapUnavailable')}
+          unavailableText={t(initialPin ? 'location.noMap.withPin' : 'location.noMap.withoutPin')}
+          onUnavailable={() => setHasMap(false)}
           style={styles.map}
         />
         <AppText variant="caption" color="textSecondary" align="center" style={styles.coordinates}>

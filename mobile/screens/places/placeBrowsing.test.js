@@ -3,9 +3,11 @@ import { buildPlace, buildReview } from '@guzhi/dev/fakeServer/placeFactories';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
+import { Platform } from 'react-native';
 
 import { readDeviceStorage, waitUntilStored } from '../../test/deviceStorage';
 import { renderScreen, renderWithProviders } from '../../test/renderApp';
+import { openDirections } from '../../utils/directions';
 import PlacePickerField from './components/PlacePickerField';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
@@ -157,6 +159,19 @@ describe('Place Detail', () => {
     await pressByLabel('Delete');
 
     expect(await screen.findByText(/Be the first to say/)).toBeOnTheScreen();
+  });
+});
+
+describe('openDirections', () => {
+  it('opens a geo: URI without parentheses in its label on Android', () => {
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+
+    openDirections({ lat: 43.6525, lng: -79.398, name: 'T&T(North)' });
+    platform.restore();
+
+    expect(openURL).toHaveBeenLastCalledWith(
+      'geo:43.6525,-79.398?q=43.6525,-79.398(T%26T%20North%20)',
+    );
   });
 });
 

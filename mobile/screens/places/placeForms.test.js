@@ -1,22 +1,20 @@
 import { createFakeServer } from '@guzhi/dev/fakeServer/createFakeServer';
 import { buildPickedImage } from '@guzhi/dev/fakeServer/mediaFactories';
 import { buildPlace } from '@guzhi/dev/fakeServer/placeFactories';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { navigationRef } from '../../navigation/navigationRef';
 import { renderScreen } from '../../test/renderApp';
-import { typeText } from '../../test/sessionSteps';
+import { fillField } from '../../test/sessionSteps';
 
 const ADDRESSES = [
   { address: '1 Main St', lat: 43.61, lng: -79.41, geocodeId: 'address-id', precision: 'address' },
   { address: 'Main St', lat: 43.62, lng: -79.42, geocodeId: 'street-id', precision: 'street' },
+  { address: '9 Unknown Rd M5T', lat: 43.64, lng: -79.44, geocodeId: 'm5t', precision: 'postcode' },
 ];
 const MANUAL_PIN = { lat: 43.63, lng: -79.43 };
 
-const pressByLabel = async (label) => {
-  const control = await screen.findByLabelText(label);
-  await act(async () => fireEvent.press(control));
-};
+const pressByLabel = async (label) => fireEventAsync.press(await screen.findByLabelText(label));
 
 const reopenScreen = async (routeName, params) => {
   await pressByLabel('Back');
@@ -28,10 +26,16 @@ describe('Add Place', () => {
   const fillForm = async (address, { records, adapters } = {}) => {
     const server = createFakeServer({ records: { addresses: ADDRESSES, ...records } });
     await renderScreen('PlaceForm', { server, adapters });
-    await typeText('Chinese name', '安禾牙科');
+    await fillField('Chinese name', '安禾牙科');
     await pressByLabel('Service');
-    await typeText('Address', address);
+    await fillField('Address', address);
     return server;
+  };
+
+  const setManualPin = async () => {
+    await pressByLabel('Set the pin on the map');
+    fireEvent(screen.getByTestId('map'), 'pinChange', MANUAL_PIN);
+    await pressByLabel('Confirm pin');
   };
 
   const submitPlace = async (server) => {
@@ -93,6 +97,25 @@ describe('Add Place', () => {
     expect(await submitPlace(server)).toMatchObject(MANUAL_PIN);
   });
 
+  it('suggests a postcode when there is neither a match nor a map', async () => {
+    await fillForm('9 Unknown Rd');
+    await pressByLabel('Add place');
+
+    fireEvent(await screen.findByTestId('map'), 'unavailable');
+
+    expect(await screen.findByText(/go back and add the postcode/)).toBeOnTheScreen();
+  });
+
+  it('prefers an earlier manual pin to the centre of its postcode', async () => {
+    await fillForm('9 Unknown Rd');
+    await setManualPin();
+
+    await fillField('Address', '9 Unknown Rd M5T');
+    await pressByLabel('Add place');
+
+    expect(await screen.findByText('43.63000, -79.43000')).toBeOnTheScreen();
+  });
+
   it('opens the duplicate that the user selects', async () => {
     const place = buildPlace();
     await fillForm('1 Main St', { records: { places: [place], duplicatePlaces: [place] } });
@@ -128,9 +151,7 @@ describe('Add Place', () => {
 
   it('restores a draft with its manual pin', async () => {
     const server = await fillForm('9 Unknown Rd');
-    await pressByLabel('Set the pin on the map');
-    fireEvent(screen.getByTestId('map'), 'pinChange', MANUAL_PIN);
-    await pressByLabel('Confirm pin');
+    await setManualPin();
 
     await reopenScreen('PlaceForm');
 
@@ -155,7 +176,7 @@ describe('Edit Place', () => {
   it('keeps the pin when the address is unchanged', async () => {
     const place = await renderEditor();
 
-    await typeText('Phone', '（416）555-0123');
+    await fillField('Phone', '（416）555-0123');
     await pressByLabel('Save');
 
     await screen.findByText('Place updated');
@@ -165,7 +186,7 @@ describe('Edit Place', () => {
   it('requires confirmation of the pin when the address changes', async () => {
     await renderEditor();
 
-    await typeText('Address', '9 Unknown Rd');
+    await fillField('Address', '9 Unknown Rd');
     await pressByLabel('Save');
 
     expect(await screen.findByLabelText('Confirm pin')).toBeOnTheScreen();
@@ -183,7 +204,7 @@ describe('Write Review', () => {
 
   it('rejects a missing rating and five family emoji', async () => {
     await renderReviewForm();
-    await typeText('Your review', '👨‍👩‍👧'.repeat(5));
+    await fillField('Your review', '👨‍👩‍👧'.repeat(5));
 
     await pressByLabel('Publish review');
 
@@ -196,7 +217,7 @@ describe('Write Review', () => {
     const { server, adapters } = await renderReviewForm();
     adapters.mediaPicker.pickImages.mockResolvedValue([buildPickedImage()]);
     await pressByLabel('4 stars');
-    await typeText('Your review', 'Fresh shrimp dumplings');
+    await fillField('Your review', 'Fresh shrimp dumplings');
     await pressByLabel('Add photos');
 
     await pressByLabel('Publish review');
@@ -208,7 +229,7 @@ describe('Write Review', () => {
   it('restores a draft with its rating', async () => {
     await renderReviewForm();
     await pressByLabel('2 stars');
-    await typeText('Your review', 'Cold tea');
+    await fillField('Your review', 'Cold tea');
 
     await reopenScreen('WriteReview', params);
 
