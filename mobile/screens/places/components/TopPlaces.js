@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import SectionHeader from '../../../components/SectionHeader';
-import { spacing } from '../../../constants/theme';
+import CarouselSection from '../../../components/CarouselSection';
 import PlaceCard from './PlaceCard';
 
 /** Home's carousel of the best-rated places. */
@@ -13,32 +12,17 @@ const TopPlaces = ({ places }) => {
   if (places.length === 0) return null;
 
   return (
-    <View style={styles.section}>
-      <SectionHeader
-        title={t('places.topPlaces')}
-        actionLabel={t('common.seeAll')}
-        onAction={() => navigation.navigate('Places')}
-        style={styles.header}
-      />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.cards}
-      >
-        {places.map((place) => (
-          <View key={place.id} style={styles.card}>
-            <PlaceCard place={place} />
-          </View>
-        ))}
-      </ScrollView>
-    </View>
+    <CarouselSection title={t('places.topPlaces')} onSeeAll={() => navigation.navigate('Places')}>
+      {places.map((place) => (
+        <View key={place.id} style={styles.card}>
+          <PlaceCard place={place} />
+        </View>
+      ))}
+    </CarouselSection>
   );
 };
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.xs },
-  header: { paddingHorizontal: spacing.md },
-  cards: { gap: spacing.gutter, paddingHorizontal: spacing.md },
   card: { width: 160 },
 });
 
