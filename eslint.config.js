@@ -1,6 +1,7 @@
 import js from '@eslint/js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import expoConfig from 'eslint-config-expo/flat.js';
+import { createNodeResolver, importX } from 'eslint-plugin-import-x';
 import globals from 'globals';
 
 const TEST_FILES = ['**/*.test.js', '**/test/**', '**/jest.config.js'];
@@ -48,11 +49,18 @@ export default defineConfig([
   expoConfig,
   {
     languageOptions: { ecmaVersion: 'latest', globals: globals.node },
+    plugins: { 'import-x': importX },
+    settings: {
+      'import-x/ignore': ['node_modules'],
+      'import-x/resolver-next': [createNodeResolver()],
+    },
     rules: {
       eqeqeq: 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // Expo's own import plugin takes minutes for this rule.
+      'import-x/no-cycle': 'error',
+      'import-x/named': 'error',
       // These parse every imported package, which takes minutes. The tests catch the same faults.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
