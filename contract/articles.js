@@ -8,8 +8,10 @@ import {
   pageQuerySchema,
   timestampSchema,
 } from './common.js';
+import { addFieldIssue } from './fieldErrors.js';
 import { MAX_LENGTH } from './limits.js';
 import { linkPreviewSchema } from './links.js';
+import { isMarkdownTooComplex } from './markdownComplexity.js';
 import { mediaSchema } from './media.js';
 import { createTextSchema } from './text.js';
 
@@ -22,7 +24,13 @@ export const MAX_ARTICLE_MEDIA_COUNT = 100;
 
 const statusSchema = z.enum(ARTICLE_STATUSES);
 const titleSchema = createTextSchema({ min: 0, max: MAX_LENGTH.title });
-const bodySchema = createTextSchema({ min: 0, max: MAX_LENGTH.articleBody });
+const bodySchema = createTextSchema({ min: 0, max: MAX_LENGTH.articleBody }).superRefine(
+  (body, refinementContext) => {
+    if (isMarkdownTooComplex(body)) {
+      addFieldIssue(refinementContext, { code: 'markdown_too_complex' });
+    }
+  },
+);
 
 /** A draft may leave any field empty. */
 export const articleTextSchema = z.object({

@@ -1,6 +1,7 @@
 import { Marked } from 'marked';
 
 import { APP_SCHEME, findLinks } from './links.js';
+import { isMarkdownTooComplex } from './markdownComplexity.js';
 
 /*
  * Reduces Markdown to the nodes that the app and the share page draw.
@@ -120,15 +121,11 @@ const CONVERTERS = {
   }),
 };
 
-export const parseMarkdown = (markdown) => {
-  try {
-    return convertTokens(marked.lexer(markdown));
-  } catch (error) {
-    // Thousands of nested quotes or lists overflow the lexer's stack.
-    if (error instanceof RangeError) return createParagraphs([createText(markdown)]);
-    throw error;
-  }
-};
+/** A save refuses Markdown that is too complex, but the editor's preview also gets unsaved text. */
+export const parseMarkdown = (markdown) =>
+  isMarkdownTooComplex(markdown)
+    ? createParagraphs([createText(markdown)])
+    : convertTokens(marked.lexer(markdown));
 
 export const buildImageMarkdown = (mediaId, caption = '') => `![${caption}](media:${mediaId})`;
 

@@ -52,7 +52,7 @@ describe('parseMarkdown', () => {
     ]);
   });
 
-  it('returns plain text when nesting overflows the stack', () => {
+  it('returns plain text for Markdown that is too complex', () => {
     const markdown = '>'.repeat(50_000);
 
     expect(getPlainText(parseMarkdown(markdown))).toBe(markdown);
