@@ -24,6 +24,12 @@ export const isActiveRsvpState = (rsvpState) => ACTIVE_RSVP_STATES.includes(rsvp
 export const isEventFull = ({ capacity, goingCount }) =>
   capacity !== null && goingCount >= capacity;
 
+/** The RSVP that the next sign-up for `event` gets. */
+export const getNextRsvp = (event) =>
+  isEventFull(event)
+    ? { state: 'waitlist', waitlistPosition: event.waitlistCount + 1 }
+    : { state: 'going', waitlistPosition: null };
+
 const MAX_NUMBER_TEXT_LENGTH = 20;
 
 /** Converts typed text such as `２０` to a number, and blank text to null. */

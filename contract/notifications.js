@@ -70,8 +70,7 @@ export const notificationPageSchema = createPageSchema(notificationSchema).exten
 /** Without `ids`, every notification is marked as read. */
 export const markReadSchema = z.object({ ids: z.array(idSchema).max(MAX_PAGE_SIZE).optional() });
 
-export const unsubscribeQuerySchema = z.object({
-  userId: idSchema,
-  kind: kindSchema,
-  signature: z.string().max(100),
-});
+/** The page checks the signature itself, so that a truncated link gets a page and not JSON. */
+export const unsubscribeQuerySchema = z
+  .object({ userId: z.string(), kind: z.string(), signature: z.string() })
+  .partial();

@@ -19,5 +19,19 @@ export const enqueueJob = (db, taskName, payload, options = {}) => {
     )`);
 };
 
+/** Inserts one job for each of `payloads`, in one statement. */
+export const enqueueJobs = async (db, taskName, payloads, { maxAttempts }) => {
+  if (payloads.length === 0) return;
+  const specs = payloads.map((payload) => ({
+    identifier: taskName,
+    payload,
+    max_attempts: maxAttempts,
+  }));
+  await db.execute(sql`
+    select from graphile_worker.add_jobs(array(
+      select json_populate_recordset(null::graphile_worker.job_spec, ${JSON.stringify(specs)}::json)
+    ))`);
+};
+
 export const removeJob = (db, jobKey) =>
   db.execute(sql`select graphile_worker.remove_job(${jobKey})`);

@@ -10,6 +10,8 @@ import { CRONTAB, TASKS } from './tasks.js';
 
 // One connection listens for new jobs. The others fetch jobs, record results and renew the lease.
 const QUEUE_POOL_SIZE = 3;
+// graphile-worker returns a hung connection to the pool, so only its age can remove it.
+const QUEUE_CONNECTION_LIFETIME_SEC = 20;
 // No request waits for a task, and a clean-up can delete many rows.
 const TASK_QUERY_TIMEOUT_MS = 5 * 60_000;
 const RESTART_DELAY_MS = 1000;
@@ -25,6 +27,8 @@ const bindTask = (context, taskName, task) => async (payload) => {
 
 export const createRunnerOptions = (context) => ({
   noHandleSignals: true,
+  // With batches, a failure to record a result ends the runner. Without, it ends the process.
+  preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   taskList: Object.fromEntries(
     Object.entries(TASKS).map(([name, task]) => [name, bindTask(context, name, task)]),
   ),
@@ -45,8 +49,6 @@ const runJobs = async (context, queuePool, stopRequest) => {
     pgPool: queuePool,
     concurrency: context.config.jobConcurrency,
     crontab: CRONTAB,
-    // With batches, a failure to record a result ends the runner. Without, it ends the process.
-    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   });
 
   const [{ workerPool }] = await poolCreation;
@@ -66,7 +68,10 @@ const runJobs = async (context, queuePool, stopRequest) => {
 /** Runs jobs, and starts again after a database outage. `stop` waits for the running jobs. */
 export const startJobRunner = (context) => {
   const { config, logger } = context;
-  const queuePool = createPool(context, { max: QUEUE_POOL_SIZE });
+  const queuePool = createPool(context, {
+    max: QUEUE_POOL_SIZE,
+    maxLifetimeSeconds: QUEUE_CONNECTION_LIFETIME_SEC,
+  });
   const taskPool = createPool(context, {
     max: config.jobConcurrency,
     timeoutMs: TASK_QUERY_TIMEOUT_MS,

@@ -1,9 +1,10 @@
 import { RATE_LIMITS } from '@guzhi/contract/limits';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import {
   advanceClockTo,
   buildLocalTimes,
+  cancelTestRsvp,
   createEventFixture,
   getSortedIds,
   hideTestEvent,
@@ -11,7 +12,9 @@ import {
 } from '../../../test/eventFactories.js';
 import { listAllItems } from '../../../test/lists.js';
 import { startTestServer } from '../../../test/testServer.js';
+import { runTransaction } from '../../db/transaction.js';
 import { DAY_MS } from '../../time.js';
+import { notifyAttendees } from './eventNotifications.js';
 
 const server = await startTestServer();
 
@@ -32,6 +35,24 @@ it('sends event_cancelled once to both lists', async () => {
 
   const userIds = await listNotifiedUserIds(server, event, 'event_cancelled');
   expect(userIds).toEqual(getSortedIds(attendees));
+});
+
+it('notifies 6 attendees with as many queries as 1', async () => {
+  const countQueries = async (attendeeCount) => {
+    const { event } = await createEventFixture(server, { attendeeCount });
+    return runTransaction(server, async (tx) => {
+      const querySpy = vi.spyOn(tx.db.$client, 'query');
+      await notifyAttendees(tx, event, { type: 'event_changed' });
+      const queryCount = querySpy.mock.calls.length;
+      querySpy.mockRestore();
+      return queryCount;
+    });
+  };
+
+  const expectedCount = await countQueries(1);
+
+  expect(expectedCount).toBeGreaterThan(0);
+  expect(await countQueries(6)).toBe(expectedCount);
 });
 
 describe('event_changed', () => {
@@ -78,14 +99,30 @@ describe('event_reminder', () => {
     expect(await listNotifiedUserIds(server, event, 'event_reminder')).toEqual([attendees[0].id]);
   });
 
-  it('follows a postponed start', async () => {
+  it('goes to a user who was promoted before it', async () => {
+    const { event, attendees } = await createFixture();
+    await cancelTestRsvp(attendees[0], event);
+
+    await runJobsDayBefore(event);
+
+    expect(await listNotifiedUserIds(server, event, 'event_reminder')).toEqual([attendees[1].id]);
+  });
+
+  it('is not sent a day before the original start of a postponed event', async () => {
+    const { event, path, host } = await createFixture();
+    await host.api.patch(path, buildLocalTimes(server, 5));
+
+    await runJobsDayBefore(event);
+
+    expect(await listNotifiedUserIds(server, event, 'event_reminder')).toEqual([]);
+  });
+
+  it('is sent once, a day before the new start of a postponed event', async () => {
     const { event, path, host, attendees } = await createFixture();
     const { body: postponedEvent } = await host.api.patch(path, buildLocalTimes(server, 5));
 
-    await runJobsDayBefore(event);
-    expect(await listNotifiedUserIds(server, event, 'event_reminder')).toEqual([]);
-
     await runJobsDayBefore(postponedEvent);
+
     expect(await listNotifiedUserIds(server, event, 'event_reminder')).toEqual([attendees[0].id]);
   });
 

@@ -6,7 +6,7 @@ import { lockEventRow } from './eventQueries.js';
 import { isEventUpcoming } from './eventTimes.js';
 import { listAttendeeIds } from './rsvpQueries.js';
 
-/** Replaces the event's pending reminder. A start less than a day away gets none. */
+/** A start less than a day away gets no reminder; a job for an earlier start then does nothing. */
 export const scheduleEventReminder = async (tx, event) => {
   const runAt = addMilliseconds(event.startAt, -DAY_MS);
   if (runAt <= tx.clock.now()) return;
@@ -22,6 +22,5 @@ export const sendEventReminder = (context, { eventId, startLocal }) =>
     if (isRescheduled || event.isHidden || !isEventUpcoming(event, tx.clock.now())) return;
 
     const userIds = await listAttendeeIds(tx.db, eventId, ['going']);
-    const details = { startLocal, venue: event.venue };
-    await notifyUsers(tx, event, userIds, { type: 'event_reminder', details });
+    await notifyUsers(tx, event, userIds, { type: 'event_reminder' });
   });

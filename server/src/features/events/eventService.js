@@ -53,12 +53,11 @@ const validateEdit = async (tx, event, editedEvent) => {
   return instants;
 };
 
-const notifyOfChange = async (tx, event) => {
+const notifyAttendeesOfChange = async (tx, event) => {
+  // An edit that mails nobody does not count toward the limit.
+  if (event.goingCount + event.waitlistCount === 0) return;
   const { isExceeded } = await recordUsage(tx, 'eventChangeMails', event.id);
-  await notifyAttendees(tx, event, {
-    type: 'event_changed',
-    shouldSendMail: !isExceeded,
-  });
+  await notifyAttendees(tx, event, { type: 'event_changed', shouldSendMail: !isExceeded });
 };
 
 export const updateEvent = async (context, viewer, eventId, { coverId, ...fields }) => {
@@ -71,10 +70,8 @@ export const updateEvent = async (context, viewer, eventId, { coverId, ...fields
     await attachImage(tx, viewer, { type: 'event', id: eventId }, coverId);
 
     const isChanged = (fieldName) => editedEvent[fieldName] !== event[fieldName];
-    const hasAttendees = event.goingCount + event.waitlistCount > 0;
     if (isChanged('startLocal')) await scheduleEventReminder(tx, editedEvent);
-    if (hasAttendees && TIME_AND_VENUE_FIELDS.some(isChanged))
-      await notifyOfChange(tx, editedEvent);
+    if (TIME_AND_VENUE_FIELDS.some(isChanged)) await notifyAttendeesOfChange(tx, editedEvent);
     await promoteWaitlistedUsers(tx, editedEvent);
   });
   return getEvent(context, viewer, eventId);

@@ -1,4 +1,4 @@
-import { isActiveRsvpState, isEventFull } from '@guzhi/contract/events';
+import { getNextRsvp, isActiveRsvpState } from '@guzhi/contract/events';
 
 import { ApiError, createNotFoundError, requireOwner } from '../../http/ApiError.js';
 import {
@@ -62,9 +62,7 @@ export const createRsvp = (context, viewer, eventId) =>
       return { state: event.rsvpState, waitlistPosition: event.waitlistPosition };
     }
 
-    const rsvp = isEventFull(event)
-      ? { state: 'waitlist', waitlistPosition: event.waitlistCount + 1 }
-      : { state: 'going', waitlistPosition: null };
+    const rsvp = getNextRsvp(event);
     await upsertRsvp(tx.db, { eventId, userId: viewer.id, state: rsvp.state, now });
     await promoteWaitlistedUsers(tx, event);
     return rsvp;

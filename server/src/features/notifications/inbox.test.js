@@ -116,6 +116,23 @@ describe('notification:created', () => {
 
     expect(await socketEvent).toEqual({ ...(await getInbox(author)).items[0], isPushEnabled });
   });
+
+  it('gives each recipient their own notification', async () => {
+    const { author, replier, otherUser, post } = await createThread();
+    const { id: parentId } = await createTestReply(replier, post);
+    const recipients = [author, replier];
+    const sockets = await Promise.all(
+      recipients.map(({ token }) => connectTestSocket(server, token)),
+    );
+    const payloads = Promise.all(
+      sockets.map((socket) => waitForSocketEvent(socket, 'notification:created')),
+    );
+
+    await createTestReply(otherUser, post, { parentId });
+
+    const inboxes = await Promise.all(recipients.map(getInbox));
+    expect(await payloads).toMatchObject(inboxes.map(({ items }) => items[0]));
+  });
 });
 
 describe('PATCH /me/notification-settings', () => {

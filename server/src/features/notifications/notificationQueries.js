@@ -1,8 +1,8 @@
 import { MAX_UNREAD_COUNT } from '@guzhi/contract/notifications';
-import { and, count, eq, inArray, isNull, or, sql } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, isNull, or, sql } from 'drizzle-orm';
 
 import { definePageQuery } from '../../db/pagination.js';
-import { definePreparedInsert, definePreparedQuery } from '../../db/preparedQuery.js';
+import { definePreparedQuery } from '../../db/preparedQuery.js';
 import { eventAnnouncements, events } from '../../db/tables/events.js';
 import { moderationActions } from '../../db/tables/moderation.js';
 import { notifications } from '../../db/tables/notifications.js';
@@ -16,17 +16,15 @@ import {
 } from '../visibility/visibilityFilter.js';
 import { selectIsSwitchOn } from './notificationSettings.js';
 
-const isVisibleToViewer = and(
-  eq(notifications.userId, VIEWER_PLACEHOLDER.id),
-  or(isNull(notifications.actorId), buildBlockFilter(VIEWER_PLACEHOLDER, notifications.actorId)),
-  or(
-    isNull(notifications.replyId),
-    and(
-      buildVisibilityFilter(VIEWER_PLACEHOLDER, replies),
-      buildVisibilityFilter(VIEWER_PLACEHOLDER, posts),
+const buildNotificationFilter = (viewer) =>
+  and(
+    eq(notifications.userId, viewer.id),
+    or(isNull(notifications.actorId), buildBlockFilter(viewer, notifications.actorId)),
+    or(
+      isNull(notifications.replyId),
+      and(buildVisibilityFilter(viewer, replies), buildVisibilityFilter(viewer, posts)),
     ),
-  ),
-);
+  );
 
 // The note of a dismissal is about the reports, so it is only for the log.
 const isExplainedAction = and(
@@ -34,7 +32,7 @@ const isExplainedAction = and(
   sql`${moderationActions.action} <> 'dismiss'`,
 );
 
-const selectVisibleNotifications = (db, filter) =>
+const selectVisibleNotifications = (db, filter, viewer = VIEWER_PLACEHOLDER) =>
   db
     .select({
       id: notifications.id,
@@ -53,26 +51,30 @@ const selectVisibleNotifications = (db, filter) =>
     .leftJoin(posts, eq(posts.id, replies.postId))
     .leftJoin(eventAnnouncements, eq(eventAnnouncements.id, notifications.announcementId))
     .leftJoin(moderationActions, isExplainedAction)
-    .where(and(isVisibleToViewer, filter));
+    .where(and(buildNotificationFilter(viewer), filter));
 
-const defineNotificationPage = (name, filter) =>
-  definePageQuery({
-    name,
-    sortColumns: { createdAt: notifications.createdAt, id: notifications.id },
-    buildQuery: (db, cursorFilter) => selectVisibleNotifications(db, and(filter, cursorFilter)),
-  });
+export const selectNotificationPage = definePageQuery({
+  name: 'notifications',
+  sortColumns: { createdAt: notifications.createdAt, id: notifications.id },
+  buildQuery: (db, cursorFilter) => selectVisibleNotifications(db, cursorFilter),
+});
 
-export const selectNotificationPage = defineNotificationPage('notifications');
+const isRequested = sql`${notifications.id} = any(${sql.placeholder('ids')})`;
 
-const isUnmailedReply = and(eq(notifications.type, 'reply_created'), notifications.isMailPending);
-
-export const selectUnmailedReplyPage = defineNotificationPage(
-  'unmailed_replies',
-  and(isUnmailedReply, isNull(notifications.readAt)),
+/** The viewer of each row is its own recipient. */
+export const selectNotifications = definePreparedQuery('select_notifications', (db) =>
+  selectVisibleNotifications(db, isRequested, { id: notifications.userId }),
 );
 
-export const selectNotification = definePreparedQuery('select_notification', (db) =>
-  selectVisibleNotifications(db, eq(notifications.id, sql.placeholder('notificationId'))),
+export const selectUnmailedReplies = definePreparedQuery('select_unmailed_replies', (db) =>
+  selectVisibleNotifications(
+    db,
+    and(
+      eq(notifications.type, 'reply_created'),
+      notifications.isMailPending,
+      isNull(notifications.readAt),
+    ),
+  ).orderBy(desc(notifications.createdAt)),
 );
 
 export const selectUnreadCount = definePreparedQuery('select_unread_count', (db) => {
@@ -103,19 +105,22 @@ export const selectRecipients = definePreparedQuery('select_recipients', (db) =>
     .orderBy(users.id),
 );
 
-export const insertNotification = definePreparedInsert(notifications, [
-  'id',
-  'userId',
-  'type',
-  'targetType',
-  'targetId',
-  'actorId',
-  'replyId',
-  'announcementId',
-  'moderationActionId',
-  'isMailPending',
-  'createdAt',
-]);
+/** Inserts one row for each element of the equally long `ids`, `userIds` and `mailFlags`. */
+export const insertNotifications = definePreparedQuery('insert_notifications', (db) =>
+  db.insert(notifications).values({
+    id: sql`unnest(${sql.placeholder('ids')}::uuid[])`,
+    userId: sql`unnest(${sql.placeholder('userIds')}::uuid[])`,
+    isMailPending: sql`unnest(${sql.placeholder('mailFlags')}::boolean[])`,
+    type: sql.placeholder('type'),
+    targetType: sql.placeholder('targetType'),
+    targetId: sql.placeholder('targetId'),
+    actorId: sql.placeholder('actorId'),
+    replyId: sql.placeholder('replyId'),
+    announcementId: sql.placeholder('announcementId'),
+    moderationActionId: sql.placeholder('moderationActionId'),
+    createdAt: sql.placeholder('createdAt'),
+  }),
+);
 
 export const markNotificationsRead = (db, userId, ids, readAt) =>
   db
@@ -129,21 +134,18 @@ export const markNotificationsRead = (db, userId, ids, readAt) =>
       ),
     );
 
-export const markRepliesMailed = (db, userId, newestCreatedAt) =>
-  db
-    .update(notifications)
-    .set({ isMailPending: false })
-    .where(
-      and(
-        eq(notifications.userId, userId),
-        isUnmailedReply,
-        sql`${notifications.createdAt} <= ${newestCreatedAt}`,
-      ),
-    );
+export const markNotificationsMailed = definePreparedQuery('mark_notifications_mailed', (db) =>
+  db.update(notifications).set({ isMailPending: false }).where(isRequested),
+);
 
 export const findEventFacts = async (db, viewer, eventId) => {
   const [event] = await db
-    .select({ startLocal: events.startLocal, venue: events.venue })
+    .select({
+      startLocal: events.startLocal,
+      endLocal: events.endLocal,
+      venue: events.venue,
+      isHidden: events.isHidden,
+    })
     .from(events)
     .where(and(eq(events.id, eventId), buildVisibilityFilter(viewer, events)));
   return event;

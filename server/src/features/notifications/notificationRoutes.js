@@ -52,7 +52,7 @@ export const notificationRoutes = [
     summary: "Show the page behind a mail's unsubscribe link",
     access: 'public',
     query: unsubscribeQuerySchema,
-    status: 200,
+    contentTypes: ['text/html'],
     handle: showUnsubscribeForm,
   },
   {
@@ -61,7 +61,7 @@ export const notificationRoutes = [
     summary: 'Switch off one kind of mail',
     access: 'public',
     query: unsubscribeQuerySchema,
-    status: 200,
+    contentTypes: ['text/html'],
     handle: unsubscribeFromMail,
   },
 ];

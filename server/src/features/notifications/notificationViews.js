@@ -2,11 +2,7 @@ import { truncateText } from '@guzhi/contract/text';
 
 import { getContentSummaries } from '../contentSummaries/contentSummaries.js';
 import { formatUserSummary } from '../users/userSummary.js';
-import {
-  selectNotification,
-  selectNotificationPage,
-  selectUnreadCount,
-} from './notificationQueries.js';
+import { selectNotificationPage, selectUnreadCount } from './notificationQueries.js';
 
 const EXCERPT_LENGTH = 100;
 
@@ -21,11 +17,6 @@ export const formatNotifications = async (context, viewer, rows) => {
     text: text && truncateText(text, EXCERPT_LENGTH),
     isRead: readAt !== null,
   }));
-};
-
-export const findNotification = async (context, viewer, notificationId) => {
-  const rows = await selectNotification(context.db, { notificationId, viewerId: viewer.id });
-  return (await formatNotifications(context, viewer, rows))[0];
 };
 
 export const listNotifications = async (context, viewer, query) => {
