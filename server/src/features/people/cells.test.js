@@ -11,7 +11,9 @@ import {
   updateTestProfile,
 } from '../../../test/peopleFactories.js';
 import { startTestServer } from '../../../test/testServer.js';
+import { runTransaction } from '../../db/transaction.js';
 import { getCellCenter, getCellId } from '../users/locationGrid.js';
+import { updateUser } from '../users/userQueries.js';
 
 const server = await startTestServer();
 
@@ -58,6 +60,17 @@ describe('GET /people/cells', () => {
     const id = getCellId(CHINATOWN_POSITION);
 
     expect(await listCells(members[0])).toEqual([{ id, ...getCellCenter(id), count: 2 }]);
+  });
+
+  it("lets a member leave while another member's suspension is uncommitted", async () => {
+    const [viewer, suspendedMember, leavingMember] = await createTestMembers(server, 3);
+
+    await runTransaction(server, async (tx) => {
+      await updateUser(tx.db, suspendedMember.id, { status: 'suspended' });
+      await updateTestProfile(leavingMember, { visibleInPeople: false });
+    });
+
+    expect(await listCells(viewer)).toMatchObject([{ count: 1 }]);
   });
 
   it('agrees with GET /people under every filter after blocks and concurrent changes', async () => {

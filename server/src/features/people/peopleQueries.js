@@ -55,8 +55,9 @@ const memberPageQueries = new Map();
 export const selectMemberPage = (db, values) => {
   const filterNames = Object.keys(MEMBER_FILTERS).filter((filterName) => values[filterName]);
   const name = ['members', ...filterNames].join('_');
-  if (!memberPageQueries.has(name))
+  if (!memberPageQueries.has(name)) {
     memberPageQueries.set(name, defineMemberPage(name, filterNames));
+  }
   return memberPageQueries.get(name)(db, values);
 };
 
