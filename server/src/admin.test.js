@@ -4,7 +4,7 @@ import { promisify } from 'node:util';
 
 import { describe, expect, it } from 'vitest';
 
-import { createTestUser } from '../test/factories.js';
+import { createTestPost, createTestUser, createTestUsers } from '../test/factories.js';
 import { startTestServer } from '../test/testServer.js';
 
 const server = await startTestServer();
@@ -33,4 +33,29 @@ describe('set-role', () => {
       stderr: expect.stringContaining(expectedMessage),
     });
   });
+});
+
+describe('delete-account', () => {
+  it.each([
+    ['keep-content', { status: 200, body: { author: { displayName: null } } }],
+    ['delete-content', { status: 404 }],
+  ])("with %s, answers %j for the account's post", async (contentOption, expectedResponse) => {
+    const [author, viewer] = await createTestUsers(server, 2);
+    const post = await createTestPost(author);
+
+    await runAdmin('delete-account', author.email.toUpperCase(), contentOption);
+    await server.runDueJobs();
+
+    expect(await viewer.api.get(`/posts/${post.id}`)).toMatchObject(expectedResponse);
+  });
+
+  it.each([[['nobody@example.com']], [['nobody@example.com', 'everything']]])(
+    'prints the usage for the arguments %j',
+    async (args) => {
+      await expect(runAdmin('delete-account', ...args)).rejects.toMatchObject({
+        code: 1,
+        stderr: expect.stringContaining('Usage:'),
+      });
+    },
+  );
 });
