@@ -5,6 +5,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { createUser, getApiUrl } from '../support/backend.js';
 import { createEvent, createFullEvent } from '../support/events.js';
 import { fillField, launchApp, openTab, pressButton } from './support/app.js';
+import { httpTransport } from './support/httpTransport.js';
 
 test('check 7: an event link in a post is a preview card that opens Event Detail', async () => {
   const viewer = await createUser();
@@ -48,6 +49,26 @@ test('check 8: a waitlisted member becomes going and is notified when the first 
   await pressButton(/A spot opened up/);
 
   expect(await screen.findByText(event.description)).toBeOnTheScreen();
+});
+
+test('Event Detail reconnects its socket and shows a sign-up that it missed', async () => {
+  const viewer = await createUser();
+  const attendee = await createUser({ cityId: viewer.cityId });
+  const event = await createEvent(await createUser({ cityId: viewer.cityId }), { capacity: 8 });
+  const socketAdapter = jest.fn(httpTransport.socketAdapter);
+  await launchApp({ user: viewer, adapters: { transport: { ...httpTransport, socketAdapter } } });
+  await pressButton(/Saturday badminton/);
+  await screen.findByText(event.description);
+  const socket = socketAdapter.mock.results.at(-1).value;
+  await waitFor(() => expect(socket.connected).toBe(true));
+
+  await act(async () => {
+    socket.io.engine.close();
+    await requireSuccess(attendee.api.put(`/events/${event.id}/rsvp`));
+  });
+
+  expect(await screen.findByText('7 spots left')).toBeOnTheScreen();
+  await waitFor(() => expect(socket.connected).toBe(true));
 });
 
 test('the edit form shows goingCount when capacity is below it', async () => {

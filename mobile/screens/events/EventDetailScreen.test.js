@@ -3,8 +3,9 @@ import { buildAttendee, buildEvent } from '@guzhi/dev/fakeServer/eventFactories'
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
+import { navigationRef } from '../../navigation/navigationRef';
 import { renderScreen } from '../../test/renderApp';
-import { pressButton, typeText } from '../../test/sessionSteps';
+import { fillField, pressButton } from '../../test/sessionSteps';
 
 const renderEvent = async ({ isHost = false, user, ...fields } = {}) => {
   const server = createFakeServer({ user });
@@ -70,17 +71,15 @@ describe('the RSVP button', () => {
     expect(await screen.findByRole('button', { name: 'Sign up' })).toBeOnTheScreen();
   });
 
-  it('asks before a cancellation that promotes another user', async () => {
-    const { server } = await renderEvent({
-      capacity: 1,
-      goingCount: 1,
-      waitlistCount: 1,
-      rsvpState: 'going',
-    });
+  it.each([
+    ['that promotes another user', { capacity: 1, waitlistCount: 1 }, /next person waiting/],
+    ['after startAt', { startAt: '2020-01-01T00:00:00.000Z' }, /won't be able to sign up again/],
+  ])('asks before a cancellation %s', async (_, fields, expectedText) => {
+    const { server } = await renderEvent({ goingCount: 1, rsvpState: 'going', ...fields });
 
     await pressButton('Cancel');
 
-    expect(await screen.findByText('Give up your spot?')).toBeOnTheScreen();
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
     expect(listRsvpMethods(server)).toEqual([]);
   });
 
@@ -135,6 +134,23 @@ describe('realtime', () => {
     expect(server.socket.sentMessages).toEqual([expectedMessage, expectedMessage]);
   });
 
+  it('stays subscribed when the attendee list opens', async () => {
+    const { server } = await renderEvent();
+
+    await pressButton(/^Who's going/);
+    await screen.findByText('People appear here in the order they sign up.');
+
+    expect(server.socket.sentMessages.at(-1).name).toBe('event:subscribe');
+  });
+
+  it('unsubscribes when the screen closes', async () => {
+    const { server } = await renderEvent();
+
+    await pressButton('Back');
+
+    expect(server.socket.sentMessages.at(-1).name).toBe('event:unsubscribe');
+  });
+
   it('reloads announcements on return from the background', async () => {
     const { server, event } = await renderEvent({ goingCount: 1, rsvpState: 'going' });
     const announcement = {
@@ -165,12 +181,26 @@ it("adds an attendee's event to the calendar", async () => {
   );
 });
 
+it("opens an attendee's profile from the attendee list", async () => {
+  const { server, event } = await renderEvent({ goingCount: 1 });
+  const attendee = buildAttendee(event);
+  server.records.attendees.push(attendee);
+
+  await pressButton(/^Who's going/);
+  await fireEventAsync.press(await screen.findByText(attendee.displayName));
+
+  expect(navigationRef.getCurrentRoute()).toMatchObject({
+    name: 'Profile',
+    params: { id: attendee.id },
+  });
+});
+
 describe('the host', () => {
   it('sends an announcement, which appears on the event', async () => {
     await renderEvent({ isHost: true, goingCount: 2 });
 
     await pressButton('Announce');
-    await typeText('Announcement', 'Court 3');
+    await fillField('Announcement', 'Court 3');
     await pressButton('Send');
 
     expect(await screen.findByText('Court 3')).toBeOnTheScreen();

@@ -5,7 +5,7 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { waitUntilStored } from '../../test/deviceStorage';
 import { renderScreen } from '../../test/renderApp';
-import { pressButton, typeText } from '../../test/sessionSteps';
+import { fillField, pressButton } from '../../test/sessionSteps';
 
 const ADDRESS = {
   address: '280 Spadina Ave',
@@ -35,11 +35,11 @@ describe('a new event', () => {
     const server = createFakeServer({ records: { addresses: [ADDRESS] } });
     await renderScreen('EventForm', { server });
 
-    await typeText('Title', '周六羽毛球');
+    await fillField('Title', '周六羽毛球');
     await pickStart('2099-01-17T19:00');
-    await typeText('Venue', ADDRESS.address);
-    await typeText('Description', '新手友好');
-    await typeText('Capacity', '２０');
+    await fillField('Venue', ADDRESS.address);
+    await fillField('Description', '新手友好');
+    await fillField('Capacity', '２０');
     await pressButton('Publish');
 
     await screen.findByText('Event published');
@@ -67,7 +67,7 @@ describe('a new event', () => {
 
   it('is restored from its draft after a restart', async () => {
     const { server, unmount } = await renderScreen('EventForm');
-    await typeText('Title', '周六羽毛球');
+    await fillField('Title', '周六羽毛球');
     await pickStart('2099-01-17T19:00');
     await waitUntilStored('2099-01-17T19:00');
     unmount();
@@ -82,7 +82,7 @@ describe('a new event', () => {
 it('sends a null capacity when an edit clears the field', async () => {
   const server = await renderSourceEventForm('id');
 
-  await typeText('Capacity', '');
+  await fillField('Capacity', '');
   await pressButton('Save');
 
   await screen.findByText('Event updated');

@@ -8,6 +8,7 @@ import Avatar from '../../../components/Avatar';
 import Card from '../../../components/Card';
 import Icon from '../../../components/Icon';
 import { colors, radii, spacing } from '../../../constants/theme';
+import { hasEventStarted } from '../eventTimes';
 import { formatAttendance } from '../formatAttendance';
 import { useAttendees } from '../hooks/useEventQueries';
 
@@ -16,7 +17,7 @@ const AVATAR_SIZE = 34;
 
 const formatAvailability = (event, t) => {
   const { capacity, goingCount, waitlistCount, status } = event;
-  if (capacity === null || status !== 'scheduled') return null;
+  if (capacity === null || status !== 'scheduled' || hasEventStarted(event)) return null;
   if (waitlistCount > 0) return t('events.attendance.waiting', { waitlistCount });
   if (isEventFull(event)) return t('events.badges.full');
   return t('events.attendance.spotsLeft', { count: capacity - goingCount });
@@ -27,10 +28,8 @@ const AttendeeSummary = ({ event }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, capacity, goingCount } = event;
-  const attendees = useAttendees(id, 'going').items.slice(
-    0,
-    Math.min(goingCount, MAX_AVATAR_COUNT),
-  );
+  const avatarCount = Math.min(goingCount, MAX_AVATAR_COUNT);
+  const attendees = useAttendees(id, 'going').items.slice(0, avatarCount);
   const attendance = formatAttendance(event, t);
   const availability = formatAvailability(event, t);
   const color = isEventFull(event) ? 'amber' : 'primary';

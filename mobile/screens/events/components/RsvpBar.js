@@ -18,7 +18,7 @@ const RsvpBar = ({ event, onToggle }) => {
   const closedReason = getClosedReason(event);
 
   if (event.status === 'scheduled' && isActiveRsvpState(event.rsvpState)) {
-    return <RsvpStatus event={event} onCancel={onToggle} />;
+    return <RsvpStatus event={event} isSignUpClosed={closedReason !== null} onCancel={onToggle} />;
   }
   if (closedReason) {
     return (

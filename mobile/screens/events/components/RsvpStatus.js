@@ -15,14 +15,15 @@ const STATE_STYLES = {
 };
 
 /** An attendee's state and cancel button. A suspended user may cancel too. */
-const RsvpStatus = ({ event: { rsvpState, waitlistPosition, waitlistCount }, onCancel }) => {
+const RsvpStatus = ({ event, isSignUpClosed, onCancel }) => {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const [isConfirming, setIsConfirming] = useState(false);
+  const { rsvpState, waitlistPosition, waitlistCount } = event;
   const { icon, color } = STATE_STYLES[rsvpState];
 
   // With a user waiting behind, a new sign-up would not restore the same position.
-  const isIrreversible = waitlistCount > (waitlistPosition ?? 0);
+  const isIrreversible = isSignUpClosed || waitlistCount > (waitlistPosition ?? 0);
 
   return (
     <View style={styles.row}>
@@ -40,7 +41,7 @@ const RsvpStatus = ({ event: { rsvpState, waitlistPosition, waitlistCount }, onC
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
         title={t('events.rsvp.confirmTitle')}
-        message={t('events.rsvp.confirmMessage')}
+        message={t(isSignUpClosed ? 'events.rsvp.closedMessage' : 'events.rsvp.confirmMessage')}
         confirmLabel={t('events.rsvp.confirmAction')}
         onConfirm={onCancel}
       />

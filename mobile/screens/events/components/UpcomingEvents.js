@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
 
-import SectionHeader from '../../../components/SectionHeader';
-import { spacing } from '../../../constants/theme';
+import CarouselSection from '../../../components/CarouselSection';
 import EventCard from './EventCard';
 
 /** Home's carousel. */
@@ -13,30 +11,15 @@ const UpcomingEvents = ({ events }) => {
   if (events.length === 0) return null;
 
   return (
-    <View style={styles.section}>
-      <SectionHeader
-        title={t('events.homeTitle')}
-        actionLabel={t('common.seeAll')}
-        onAction={() => navigation.navigate('Events', { listName: 'upcoming' })}
-        style={styles.header}
-      />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.cards}
-      >
-        {events.map((event) => (
-          <EventCard key={event.id} event={event} isTile />
-        ))}
-      </ScrollView>
-    </View>
+    <CarouselSection
+      title={t('events.homeTitle')}
+      onSeeAll={() => navigation.navigate('Events', { listName: 'upcoming' })}
+    >
+      {events.map((event) => (
+        <EventCard key={event.id} event={event} isTile />
+      ))}
+    </CarouselSection>
   );
 };
-
-const styles = StyleSheet.create({
-  section: { gap: spacing.xs },
-  header: { paddingHorizontal: spacing.md },
-  cards: { gap: spacing.gutter, paddingHorizontal: spacing.md },
-});
 
 export default UpcomingEvents;

@@ -8,6 +8,15 @@ import { invalidateEvent } from './eventCache';
 // A burst of sign-ups causes one refetch an interval, not one a sign-up.
 const REFETCH_INTERVAL_MS = 500;
 
+// An opening screen subscribes before the previous one loses focus, and both can show one event.
+const subscriberCounts = new Map();
+
+const updateSubscriberCount = (eventId, delta) => {
+  const subscriberCount = (subscriberCounts.get(eventId) ?? 0) + delta;
+  subscriberCounts.set(eventId, subscriberCount);
+  return subscriberCount;
+};
+
 /** Keeps an event and its attendees current while the calling screen has focus. */
 export const useEventSubscription = (eventId) => {
   const queryClient = useQueryClient();
@@ -31,6 +40,7 @@ export const useEventSubscription = (eventId) => {
         }, REFETCH_INTERVAL_MS);
       };
 
+      updateSubscriberCount(eventId, 1);
       socket.on('connect', subscribe);
       socket.on('rsvp:changed', scheduleRefetch);
       if (socket.connected) subscribe();
@@ -39,7 +49,8 @@ export const useEventSubscription = (eventId) => {
         clearTimeout(refetchTimer);
         socket.off('connect', subscribe);
         socket.off('rsvp:changed', scheduleRefetch);
-        if (socket.connected) socket.emit('event:unsubscribe', { eventId });
+        const isLastSubscriber = updateSubscriberCount(eventId, -1) === 0;
+        if (isLastSubscriber && socket.connected) socket.emit('event:unsubscribe', { eventId });
       };
     }, [eventId, queryClient, socket]),
   );

@@ -9,38 +9,42 @@ export const useHostActions = ({ id, status, isHidden, goingCount, waitlistCount
   const { t } = useTranslation();
   const navigation = useNavigation();
   const cancellation = useCancelEvent(id);
-  const isScheduled = status === 'scheduled';
   const canAnnounce = !isHidden && goingCount + waitlistCount > 0;
 
-  const actions = [
-    canAnnounce && {
-      label: t('events.host.announce'),
-      icon: 'megaphone-outline',
-      onPress: () => navigation.navigate('EventAnnouncement', { id }),
+  const announceAction = canAnnounce && {
+    label: t('events.host.announce'),
+    icon: 'megaphone-outline',
+    onPress: () => navigation.navigate('EventAnnouncement', { id }),
+  };
+  const editAction = {
+    label: t('events.host.edit'),
+    icon: 'create-outline',
+    onPress: () => navigation.navigate('EventForm', { id }),
+  };
+  const copyAction = {
+    label: t('events.host.copy'),
+    icon: 'copy-outline',
+    onPress: () => navigation.navigate('EventForm', { copyFromId: id }),
+  };
+  const cancelAction = {
+    label: t('events.host.cancel'),
+    icon: 'close-circle-outline',
+    isDestructive: true,
+    confirmation: {
+      title: t('events.host.cancelTitle'),
+      message: t('events.host.cancelMessage'),
+      confirmLabel: t('events.host.cancelConfirm'),
     },
-    isScheduled && {
-      label: t('events.host.edit'),
-      icon: 'create-outline',
-      onPress: () => navigation.navigate('EventForm', { id }),
-    },
-    {
-      label: t('events.host.copy'),
-      icon: 'copy-outline',
-      onPress: () => navigation.navigate('EventForm', { copyFromId: id }),
-    },
-    isScheduled && {
-      label: t('events.host.cancel'),
-      icon: 'close-circle-outline',
-      isDestructive: true,
-      confirmation: {
-        title: t('events.host.cancelTitle'),
-        message: t('events.host.cancelMessage'),
-        confirmLabel: t('events.host.cancelConfirm'),
-      },
-      onPress: () =>
-        cancellation.mutate(undefined, { onSuccess: () => showToast(t('events.host.cancelled')) }),
-    },
-  ];
+    onPress: () =>
+      cancellation.mutate(undefined, { onSuccess: () => showToast(t('events.host.cancelled')) }),
+  };
 
-  return actions.filter(Boolean).map((action) => ({ ...action, requiresWrite: true }));
+  const actionsByStatus = {
+    scheduled: [announceAction, editAction, copyAction, cancelAction],
+    cancelled: [announceAction, copyAction],
+    ended: [copyAction, announceAction],
+  };
+  return actionsByStatus[status]
+    .filter(Boolean)
+    .map((action) => ({ ...action, requiresWrite: true }));
 };

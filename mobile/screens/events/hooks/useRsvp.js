@@ -1,11 +1,11 @@
-import { isActiveRsvpState } from '@guzhi/contract/events';
+import { getNextRsvp, isActiveRsvpState } from '@guzhi/contract/events';
 import { useQueryClient } from '@tanstack/react-query';
 
 import { useRequestPushPermission } from '../../../hooks/usePushPermission';
 import { useToggleMutation } from '../../../hooks/useToggleMutation';
 import { cancelRsvp, createRsvp } from '../../../services/eventsApi';
 import { playLightHaptic } from '../../../utils/haptics';
-import { CANCELLED_RSVP, getRsvpChanges, predictSignUp } from '../rsvpChanges';
+import { CANCELLED_RSVP, getRsvpChanges } from '../rsvpChanges';
 import { eventKeys, invalidateEvent, refreshGoingLists, updateCachedEvent } from './eventCache';
 
 const sendRsvp = async ({ event, shouldAttend }) => {
@@ -38,7 +38,7 @@ export const useRsvp = (eventId, savedEvent) => {
 
   const toggleRsvp = () => {
     const shouldAttend = !isActiveRsvpState(event.rsvpState);
-    const expectedRsvp = shouldAttend ? predictSignUp(event) : CANCELLED_RSVP;
+    const expectedRsvp = shouldAttend ? getNextRsvp(event) : CANCELLED_RSVP;
     submitIntent({ event, shouldAttend, expectedChanges: getRsvpChanges(event, expectedRsvp) });
     if (shouldAttend) playLightHaptic();
   };
