@@ -1,9 +1,9 @@
-// Draws the images in mobile/assets. Needs the Noto Serif CJK font.
+// Draws the app's icons and the logo of the public pages. Needs the Noto Serif CJK font.
 import { fileURLToPath } from 'node:url';
 
 import sharp from 'sharp';
 
-const ASSET_DIRECTORY = new URL('../mobile/assets/', import.meta.url);
+const ROOT_DIRECTORY = new URL('../', import.meta.url);
 
 const DEFINITIONS = `
   <linearGradient id="jade" x1="0" y1="0" x2="1" y2="1">
@@ -35,20 +35,22 @@ const drawSeal = ({ scale = 1, fill = 'url(#jade)', hasBackground = false }) => 
   </svg>`;
 
 const IMAGES = [
-  { fileName: 'logo.png', size: 512 },
-  { fileName: 'icon.png', size: 1024, scale: 0.7, hasBackground: true },
+  { filePath: 'mobile/assets/logo.png', size: 512 },
+  // Every public page inlines this one, and a palette makes it smaller.
+  { filePath: 'server/src/http/logo.png', size: 96, hasPalette: true },
+  { filePath: 'mobile/assets/icon.png', size: 1024, scale: 0.7, hasBackground: true },
   // Android masks these two to a circle of 61% and 67% of their width.
-  { fileName: 'adaptive-icon.png', size: 1024, scale: 0.47 },
-  { fileName: 'splash-icon.png', size: 1024, scale: 0.52 },
+  { filePath: 'mobile/assets/adaptive-icon.png', size: 1024, scale: 0.47 },
+  { filePath: 'mobile/assets/splash-icon.png', size: 1024, scale: 0.52 },
   // Android draws only the alpha channel of a notification icon.
-  { fileName: 'notification-icon.png', size: 96, scale: 0.9, fill: '#fff' },
+  { filePath: 'mobile/assets/notification-icon.png', size: 96, scale: 0.9, fill: '#fff' },
 ];
 
-for (const { fileName, size, ...options } of IMAGES) {
+for (const { filePath, size, hasPalette = false, ...options } of IMAGES) {
   const image = sharp(Buffer.from(drawSeal(options))).resize(size);
   // The App Store refuses an icon with an alpha channel.
   if (options.hasBackground) image.removeAlpha();
   await image
-    .png({ compressionLevel: 9 })
-    .toFile(fileURLToPath(new URL(fileName, ASSET_DIRECTORY)));
+    .png({ compressionLevel: 9, palette: hasPalette })
+    .toFile(fileURLToPath(new URL(filePath, ROOT_DIRECTORY)));
 }
