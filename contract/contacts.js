@@ -16,8 +16,9 @@ const WECHAT_ID = /^\+?[\w-]{5,32}$/;
 const wechatIdSchema = createOptionalTextSchema({ max: 40 })
   .transform((text) => text && text.normalize('NFKC').replace(/[\s\p{Format}]/gu, ''))
   .superRefine((wechatId, refinementContext) => {
-    if (wechatId && !WECHAT_ID.test(wechatId))
+    if (wechatId && !WECHAT_ID.test(wechatId)) {
       addFieldIssue(refinementContext, { code: 'invalid_wechat_id' });
+    }
   })
   .optional();
 
@@ -27,8 +28,9 @@ const createDetailsSchema = (otherShape) =>
   z
     .object({ ...otherShape, ...detailsShape })
     .superRefine(({ wechatId, phone }, refinementContext) => {
-      if (!wechatId && !phone)
+      if (!wechatId && !phone) {
         addFieldIssue(refinementContext, { code: 'contact_required' }, ['wechatId']);
+      }
     });
 
 const noteSchema = createTextSchema({ max: MAX_LENGTH.note });

@@ -86,7 +86,10 @@ export const profileFormSchema = z.object({
   displayName: createTextSchema({ max: MAX_LENGTH.displayName }),
   cityId: idSchema,
   avatarId: idSchema.nullish(),
-  interests: profileShape.interests.transform((interests) => [...new Set(interests)]).optional(),
+  interests: profileShape.interests
+    .nullable()
+    .transform((interests) => [...new Set(interests)])
+    .optional(),
   industry: profileShape.industry.optional(),
   school: createOptionalTextSchema({ max: MAX_LENGTH.school, isIndexed: true }),
   visibleInPeople: z.boolean().optional(),

@@ -83,8 +83,9 @@ export const requestContact = (context, viewer, input) =>
 
     await consumeRateLimit(tx, 'contactRequests', viewer.id);
     const request = await saveRequest(tx, viewer, row?.id ?? randomUUID(), input);
-    if (row?.declinedBy !== recipientId)
+    if (row?.declinedBy !== recipientId) {
       await notifyOtherMember(tx, viewer, request, 'contact_requested');
+    }
     return request;
   });
 

@@ -45,6 +45,18 @@ describe('PATCH /me', () => {
     expect(body.error.fields).toEqual({ displayName: { code: 'required' } });
   });
 
+  it('clears each optional profile field that is null', async () => {
+    const user = await createTestUser(server, {
+      interests: ['food'],
+      industry: 'law',
+      school: 'UBC',
+    });
+
+    const { body } = await user.api.patch('/me', { interests: null, industry: null, school: null });
+
+    expect(body).toMatchObject({ interests: [], industry: null, school: null });
+  });
+
   it('ignores role and email', async () => {
     const user = await createTestUser(server);
 
