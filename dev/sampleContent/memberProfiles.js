@@ -136,8 +136,16 @@ export const MEMBER_PROFILES = {
 
 export const getMemberEmail = (memberKey) => `${memberKey}@guzhi.example`;
 
-export const TEST_LOGINS = ['member', 'host', 'editor', 'moderator'].map((memberKey) => ({
-  role: memberKey,
+const LOGIN_LABELS = {
+  member: 'member',
+  developer: 'member, in English',
+  host: 'host',
+  editor: 'editor',
+  moderator: 'moderator',
+};
+
+export const TEST_LOGINS = Object.entries(LOGIN_LABELS).map(([memberKey, label]) => ({
+  label,
   displayName: MEMBER_PROFILES[memberKey].displayName,
   email: getMemberEmail(memberKey),
 }));

@@ -11,8 +11,8 @@ const isListening = (port) =>
     () => false,
   );
 
-export const startMetro = (workspace, { port, flags, env }) => {
-  const child = spawnExpo(workspace, ['start', '--port', port, ...flags], { env });
+export const startMetro = (workspace, { port, flags, ...spawnOptions }) => {
+  const child = spawnExpo(workspace, ['start', '--port', port, ...flags], spawnOptions);
   const exitCode = once(child, 'exit').then(([code]) => code ?? 1);
   return {
     exitCode,

@@ -39,10 +39,10 @@ const DevPanel = () => {
       {error && <p role="alert">The development server does not answer: {error.message}</p>}
       <h2>Sign in as</h2>
       <div className="logins">
-        {logins.map(({ role, displayName, email }) => (
+        {logins.map(({ label, displayName, email }) => (
           <button key={email} title={email} onClick={() => signInAs(email)}>
             {displayName}
-            <small>{role}</small>
+            <small>{label}</small>
           </button>
         ))}
       </div>
