@@ -9,6 +9,8 @@ export const citySchema = z
     nameZhHant: z.string(),
     nameEn: z.string(),
     region: z.string().nullable(),
+    regionZh: z.string().nullable(),
+    regionZhHant: z.string().nullable(),
     countryCode: z.string(),
     lat: z.number(),
     lng: z.number(),

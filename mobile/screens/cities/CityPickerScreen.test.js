@@ -1,3 +1,4 @@
+import { createFakeServer } from '@guzhi/dev/fakeServer/createFakeServer';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { renderScreen } from '../../test/renderApp';
@@ -12,6 +13,12 @@ test('marks the current city', async () => {
   await renderScreen('CityPicker');
 
   expect(await screen.findByLabelText('Toronto, Ontario · Canada, current city')).toBeOnTheScreen();
+});
+
+test('names the region and the country in Chinese', async () => {
+  await renderScreen('CityPicker', { server: createFakeServer({ user: { language: 'zh' } }) });
+
+  expect(await screen.findByText('安大略省 · 加拿大')).toBeOnTheScreen();
 });
 
 test('lists only the cities that the search returns', async () => {

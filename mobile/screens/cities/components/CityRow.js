@@ -9,12 +9,14 @@ import { colors, spacing } from '../../../constants/theme';
 import { useLocalizedName } from '../../../hooks/useLocalizedName';
 
 const CityRow = ({ city, isSelected, isSaving, onSelect }) => {
-  const { t } = useTranslation();
-  const name = useLocalizedName()(city);
-  const chineseName = useLocalizedName('zh')(city);
-  const otherName = name === city.nameEn ? chineseName : city.nameEn;
+  const { t, i18n } = useTranslation();
+  const getChineseName = useLocalizedName('zh');
+  const isEnglish = i18n.language === 'en';
+  const name = isEnglish ? city.nameEn : getChineseName(city);
+  const otherName = isEnglish ? getChineseName(city) : city.nameEn;
+  const region = isEnglish ? city.region : getChineseName(city, 'region');
   const country = t(`cities.countries.${city.countryCode}`, { defaultValue: city.countryCode });
-  const area = [city.region, country].filter(Boolean).join(' · ');
+  const area = [region, country].filter(Boolean).join(' · ');
 
   return (
     <Touchable

@@ -44,6 +44,9 @@ describe('GET /cities?q=', () => {
     ['London, ON', 'London, CA'],
     ['London, Ontario, Canada', 'London, CA'],
     ['加拿大 伦敦', 'London, CA'],
+    ['安省伦敦', 'London, CA'],
+    ['加州 奥克兰', 'Oakland, US'],
+    ['蘇格蘭', 'Glasgow, GB'],
     ['澳洲', 'Sydney, AU'],
   ])('ranks first for %s: %s', async (q, expectedLabel) => {
     expect((await listCityLabels({ q }))[0]).toBe(expectedLabel);
@@ -105,6 +108,13 @@ describe('GET /cities', () => {
 });
 
 describe('loadCities', () => {
+  it('names the region in both Chinese scripts', async () => {
+    expect(await findCityByName(server, 'Los Angeles')).toMatchObject({
+      regionZh: '加利福尼亚州',
+      regionZhHant: '加利福尼亞州',
+    });
+  });
+
   it('updates an existing row and keeps its id', async () => {
     const city = await findCityByName(server, 'Ottawa');
     await server.db.update(cities).set({ nameZh: '旧名' }).where(eq(cities.id, city.id));

@@ -43,13 +43,18 @@ const listQualifiedKeys = ({ nameEn, nameZh }, regionKeys) =>
   );
 
 /** Returns the search columns of a city. Only the loader imports this, as pinyin-pro is large. */
-export const buildCityKeys = (city, aliases) => {
+export const buildCityKeys = (city, { cityAliases, regionAliases }) => {
   const nameKeys = listUniqueKeys(
-    [city.nameEn, city.nameZh, ...aliases].flatMap(listSpellings).concat(city.nameZhHant),
+    [city.nameEn, city.nameZh, ...cityAliases].flatMap(listSpellings).concat(city.nameZhHant),
   );
   const region = city.region ?? '';
   const countryNames = listCountryNames(city.countryCode);
-  const regionKeys = listUniqueKeys([...listRegionNames(region), ...countryNames]);
+  const regionKeys = listUniqueKeys([
+    ...listRegionNames(region),
+    city.regionZh ?? '',
+    ...regionAliases,
+    ...countryNames,
+  ]);
   const fullNameKey = getNameKey(city.nameEn + region + countryNames[0]);
   const searchText = [...nameKeys, ...listQualifiedKeys(city, regionKeys), fullNameKey].join(' ');
   return { nameKeys, regionKeys, searchText };
