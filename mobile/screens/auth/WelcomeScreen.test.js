@@ -1,10 +1,10 @@
 import { createFakeServer } from '@guzhi/dev/fakeServer/createFakeServer';
 import { NEW_USER_FIELDS } from '@guzhi/dev/fakeServer/factories';
 import { createTestAdapters } from '@guzhi/dev/jest/createTestAdapters';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../test/renderApp';
-import { pressButton, requestCode, signIn, typeText } from '../../test/sessionSteps';
+import { pressButton, requestCode, signIn, fillField } from '../../test/sessionSteps';
 
 const EMAIL = 'member@example.com';
 
@@ -17,7 +17,7 @@ const createGoogleAdapters = (credential) => ({
 });
 
 describe('language toggle', () => {
-  const selectChinese = () => act(async () => fireEvent.press(screen.getByText('简体')));
+  const selectChinese = () => fireEventAsync.press(screen.getByText('简体'));
 
   test('keeps the choice after a restart', async () => {
     const { unmount } = await renderWelcome();
@@ -33,7 +33,7 @@ describe('language toggle', () => {
     const { server } = await renderWelcome();
     await selectChinese();
 
-    await typeText('邮箱', EMAIL);
+    await fillField('邮箱', EMAIL);
     await pressButton('获取验证码');
 
     await screen.findByLabelText('验证码');
@@ -79,15 +79,22 @@ describe('e-mail step', () => {
     expect(await screen.findByLabelText('Code')).toBeOnTheScreen();
   });
 
-  test('requests no second code for the same address within a minute', async () => {
+  test('opens the code step when the server has just mailed a code', async () => {
     const { server } = await renderWelcome();
+    server.failNext('POST /auth/code', 'rate_limited');
+
     await requestCode(EMAIL);
+
+    expect(await screen.findByLabelText('Code')).toBeOnTheScreen();
+  });
+
+  test('keeps the address for a correction', async () => {
+    await renderWelcome();
+    await requestCode(EMAIL);
+
     await pressButton('Change e-mail');
 
-    await pressButton('Send code');
-
-    await screen.findByLabelText('Code');
-    expect(server.findRequests('POST /auth/code')).toHaveLength(1);
+    expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(EMAIL);
   });
 });
 
@@ -96,7 +103,7 @@ describe('code step', () => {
     const { server } = await renderWelcome();
     await requestCode(EMAIL);
 
-    await typeText('Code', '１２３ ４５６');
+    await fillField('Code', '１２３ ４５６');
 
     await findHomeTab();
     expect(server.findRequests('POST /auth/email')[0].body.code).toBe('123456');

@@ -15,13 +15,6 @@ const EmailSignInCard = () => {
     setIsEnteringCode(true);
   });
 
-  const submitEmail = ({ email }) => {
-    // The server would refuse a second code so soon, and the first one is still valid.
-    const hasRecentCode = sentCode?.email === email && Date.now() < sentCode.resendAtMs;
-    if (hasRecentCode) setIsEnteringCode(true);
-    else codeRequest.mutate(email);
-  };
-
   return (
     <Card style={styles.card}>
       {isEnteringCode ? (
@@ -33,7 +26,7 @@ const EmailSignInCard = () => {
       ) : (
         <EmailForm
           initialEmail={sentCode?.email ?? ''}
-          onSubmit={submitEmail}
+          onSubmit={({ email }) => codeRequest.mutate(email)}
           isSubmitting={codeRequest.isPending}
           error={codeRequest.error}
         />
