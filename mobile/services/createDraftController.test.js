@@ -123,9 +123,9 @@ describe('submit', () => {
     expect(countDistinctKeys()).toBe(1);
   });
 
-  test('uses a new key after a retry returned 404', async () => {
+  test('creates again with a new key when a retry returns 404', async () => {
     await submitWithFailure(TIMEOUT_ERROR);
-    await submitWithFailure(new ApiError({ code: 'not_found', status: 404 }));
+    requests.create.mockRejectedValueOnce(new ApiError({ code: 'not_found', status: 404 }));
 
     await controller.submit(requests);
 

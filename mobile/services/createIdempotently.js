@@ -20,8 +20,10 @@ export const createIdempotently = async ({ pendingKey, savePendingKey, create, u
     return resource;
   } catch (error) {
     // A 404 on a retry means that the first resource was deleted, so its key can never succeed.
-    const shouldDiscardKey = isRetry ? error.status === 404 : isClientError(error);
-    if (shouldDiscardKey) await savePendingKey(null);
+    if (isRetry && error.status === 404) {
+      return createIdempotently({ pendingKey: null, savePendingKey, create, update });
+    }
+    if (!isRetry && isClientError(error)) await savePendingKey(null);
     throw error;
   }
 };
