@@ -68,7 +68,9 @@ describe('start', () => {
   test('gives the crash reporter the user id', async () => {
     const { server, adapters } = await renderApp();
 
-    expect(adapters.crashReporter.setUserId).toHaveBeenLastCalledWith(server.user.id);
+    await waitFor(() =>
+      expect(adapters.crashReporter.setUserId).toHaveBeenLastCalledWith(server.user.id),
+    );
   });
 });
 

@@ -36,11 +36,15 @@ const RootNavigator = ({ stage, pendingLink }) => {
             <Stack.Screen key={name} name={name} component={component} />
           ))}
         </Stack.Navigator>
-        {isReady && stage === 'signedIn' && <PendingLinkOpener pendingLink={pendingLink} />}
-        {isReady && stage === 'signedIn' && <NotificationListener />}
-        {stage === 'signedIn' && <RealtimeConnection />}
-        {stage === 'signedIn' && <ModerationUpdates />}
-        {stage === 'signedIn' && <SavedItemPrefetcher />}
+        {stage === 'signedIn' && (
+          <>
+            {isReady && <PendingLinkOpener pendingLink={pendingLink} />}
+            {isReady && <NotificationListener />}
+            <RealtimeConnection />
+            <ModerationUpdates />
+            <SavedItemPrefetcher />
+          </>
+        )}
       </BottomSheetModalProvider>
     </NavigationContainer>
   );

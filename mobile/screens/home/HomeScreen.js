@@ -9,9 +9,10 @@ import Screen from '../../components/Screen';
 import { spacing } from '../../constants/theme';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import NotificationBell from '../notifications/components/NotificationBell';
 import HomeSearchBar from '../search/components/HomeSearchBar';
+import AccountButton from './components/AccountButton';
 import CityButton from './components/CityButton';
-import HomeActions from './components/HomeActions';
 import HomeSections from './components/HomeSections';
 import HomeSkeleton from './components/HomeSkeleton';
 import { useHome } from './hooks/useHome';
@@ -24,7 +25,16 @@ const HomeScreen = () => {
   useScrollToTop(scrollViewRef);
 
   return (
-    <Screen isTab headerLeft={<CityButton city={city} />} headerRight={<HomeActions />}>
+    <Screen
+      isTab
+      headerLeft={<CityButton city={city} />}
+      headerRight={
+        <>
+          <NotificationBell />
+          <AccountButton />
+        </>
+      }
+    >
       <ScrollView
         key={city.id}
         ref={scrollViewRef}

@@ -1,10 +1,10 @@
 import { createFakeServer } from '@guzhi/dev/fakeServer/createFakeServer';
 import { NEW_USER_FIELDS, VANCOUVER } from '@guzhi/dev/fakeServer/factories';
 import { buildPickedImage } from '@guzhi/dev/fakeServer/mediaFactories';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../test/renderApp';
-import { fillRequiredProfile, pressButton, typeText } from '../../test/sessionSteps';
+import { fillField, fillRequiredProfile, pressButton } from '../../test/sessionSteps';
 
 const REQUIRED_PROFILE = { displayName: '小梅', cityName: 'Vancouver' };
 
@@ -18,7 +18,7 @@ const submitProfile = async () => {
 
 test('requires a name and a city', async () => {
   await renderOnboarding();
-  await typeText('Display name', '\u3000 ');
+  await fillField('Display name', '\u3000 ');
 
   await pressButton('Get started');
 
@@ -41,11 +41,11 @@ test('saves a name and a city with visibleInPeople off', async () => {
 test('saves the optional fields', async () => {
   const { server } = await renderOnboarding();
   await fillRequiredProfile(REQUIRED_PROFILE);
-  fireEvent.press(screen.getByText('Hiking'));
-  fireEvent.press(screen.getByText('Pets'));
-  fireEvent.press(screen.getByText('Finance'));
-  await typeText('School', 'UBC');
-  fireEvent(screen.getByLabelText('Appear in People'), 'valueChange', true);
+  await fireEventAsync.press(screen.getByText('Hiking'));
+  await fireEventAsync.press(screen.getByText('Pets'));
+  await fireEventAsync.press(screen.getByText('Finance'));
+  await fillField('School', 'UBC');
+  await fireEventAsync(screen.getByLabelText('Appear in People'), 'valueChange', true);
 
   await submitProfile();
 
