@@ -10,6 +10,7 @@ import {
   timestampSchema,
 } from './common.js';
 import { MAX_LENGTH, MIN_REVIEW_LENGTH } from './limits.js';
+import { createOptionalListSchema } from './lists.js';
 import { mediaIdsSchema, mediaSchema } from './media.js';
 import { phoneSchema, websiteSchema } from './placeContacts.js';
 import { createOptionalTextSchema, createTextSchema } from './text.js';
@@ -23,6 +24,10 @@ export const MAX_MARKER_COUNT = 200;
 
 const categorySchema = z.enum(PLACE_CATEGORIES);
 const serviceLanguageSchema = z.enum(SERVICE_LANGUAGES);
+const serviceLanguageListSchema = z
+  .array(serviceLanguageSchema)
+  .max(SERVICE_LANGUAGES.length)
+  .transform((values) => SERVICE_LANGUAGES.filter((language) => values.includes(language)));
 const nameSchema = createOptionalTextSchema({ max: MAX_LENGTH.title });
 
 export const hasPlaceName = (place) => Boolean(place.nameZh || place.nameEn);
@@ -37,16 +42,12 @@ const placeInputSchema = z.object({
   geocodeId: createOptionalTextSchema({ max: MAX_LENGTH.address }),
   website: websiteSchema,
   phone: phoneSchema,
-  serviceLanguages: z
-    .array(serviceLanguageSchema)
-    .max(SERVICE_LANGUAGES.length)
-    .transform((values) => SERVICE_LANGUAGES.filter((language) => values.includes(language)))
-    .optional(),
-  mediaIds: mediaIdsSchema.optional(),
+  serviceLanguages: createOptionalListSchema(serviceLanguageListSchema),
+  mediaIds: createOptionalListSchema(mediaIdsSchema),
 });
 
 export const createPlaceSchema = placeInputSchema
-  .extend({ cityId: idSchema, skipDuplicateCheck: z.boolean().optional() })
+  .extend({ cityId: idSchema, skipDuplicateCheck: z.boolean().nullish() })
   .refine(hasPlaceName, { path: ['nameZh'], params: { code: 'required' } });
 
 export const updatePlaceSchema = placeInputSchema.partial();
@@ -116,7 +117,7 @@ export const placeSchema = z
 export const saveReviewSchema = z.object({
   rating: z.int().min(RATINGS[0]).max(RATINGS.at(-1)),
   text: createTextSchema({ min: MIN_REVIEW_LENGTH, max: MAX_LENGTH.review }),
-  mediaIds: mediaIdsSchema.optional(),
+  mediaIds: createOptionalListSchema(mediaIdsSchema),
 });
 
 export const authorReviewQuerySchema = pageQuerySchema.extend({ authorId: idSchema });

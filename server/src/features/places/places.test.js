@@ -38,6 +38,20 @@ describe('POST /places', () => {
     });
   });
 
+  it('accepts null for every optional field', async () => {
+    const { body } = await sendPlace(await createTestUser(server), {
+      nameZh: null,
+      geocodeId: null,
+      website: null,
+      phone: null,
+      serviceLanguages: null,
+      mediaIds: null,
+      skipDuplicateCheck: null,
+    });
+
+    expect(body).toMatchObject({ website: null, serviceLanguages: [], photos: [] });
+  });
+
   it.each([
     ['no name', { nameEn: ' \u3000' }, { nameZh: { code: 'required' } }],
     [

@@ -34,6 +34,12 @@ describe('PUT /places/:id/reviews/me', () => {
     expect(await listAllItems(author, reviewsPath)).toMatchObject([{ id, createdAt, rating: 2 }]);
   });
 
+  it('accepts null mediaIds', async () => {
+    const { author, place } = await createFixture();
+
+    expect((await sendReview(author, place, { mediaIds: null })).body.photos).toEqual([]);
+  });
+
   it('accepts ten family emoji as ten characters', async () => {
     const { author, place } = await createFixture();
 
