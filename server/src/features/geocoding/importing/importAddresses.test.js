@@ -92,7 +92,7 @@ describe('importAddresses', () => {
   });
 
   it('prints progress before the summary', async () => {
-    const output = await importContent(CSV + 'x\n'.repeat(50_000));
+    const output = await importContent(CSV + 'x,,,,,,\n'.repeat(50_000));
 
     expect(output).toMatch(/: 50000 rows read\n.*: 50002 rows read/);
   });
