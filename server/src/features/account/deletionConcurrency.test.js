@@ -1,47 +1,30 @@
 import { randomUUID } from 'node:crypto';
 
 import { requireSuccess } from '@guzhi/dev/apiClient.js';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 
 import { findTablesWithText } from '../../../test/databaseScan.js';
 import { createTestUser } from '../../../test/factories.js';
 import { startTestIdentityProviders } from '../../../test/identityProviders.js';
 import { drawImage, uploadFile } from '../../../test/mediaFactories.js';
+import { sendOverlappingRequests } from '../../../test/overlappingRequests.js';
 import { startTestServer } from '../../../test/testServer.js';
 import { termsAcceptances } from '../../db/tables/legal.js';
-import { runTransaction } from '../../db/transaction.js';
 import { lockUser } from '../users/userQueries.js';
 
 const { identityProviders, createIdToken } = await startTestIdentityProviders();
 const server = await startTestServer({ adapters: { identityProviders } });
-
-const countBlockedConnections = async () => {
-  const { rowCount } = await server.db.execute(
-    sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
-  );
-  return rowCount;
-};
-
-/** Holds a lock until each request in turn is blocked, then resolves to their responses. */
-const runOverlapping = async (takeLock, sendRequests) => {
-  const responses = [];
-  await runTransaction(server, async (tx) => {
-    await takeLock(tx.db);
-    for (const sendRequest of sendRequests) {
-      responses.push(sendRequest());
-      await expect.poll(countBlockedConnections, { timeout: 15_000 }).toBe(responses.length);
-    }
-  });
-  return Promise.all(responses);
-};
 
 // The deletion reaches `terms_acceptances` last, so this lock pauses it just before its commit.
 const sendDuringDeletion = async (user, sendRequest) => {
   const lockAcceptances = (db) =>
     db.select().from(termsAcceptances).where(eq(termsAcceptances.userId, user.id)).for('update');
   const sendDeletion = () => requireSuccess(user.api.delete('/me'));
-  const [, response] = await runOverlapping(lockAcceptances, [sendDeletion, sendRequest]);
+  const [, response] = await sendOverlappingRequests(server, lockAcceptances, [
+    sendDeletion,
+    sendRequest,
+  ]);
   return response;
 };
 
@@ -77,10 +60,10 @@ describe('a write whose transaction began before the deletion', () => {
     const user = await createTestUser(server);
     const school = randomUUID();
 
-    const responses = await runOverlapping(
-      (db) => lockUser(db, user.id),
-      [() => user.api.patch('/me', { school }), () => user.api.delete('/me')],
-    );
+    const responses = await sendOverlappingRequests(server, (db) => lockUser(db, user.id), [
+      () => user.api.patch('/me', { school }),
+      () => user.api.delete('/me'),
+    ]);
 
     expect(responses).toMatchObject([{ status: 200 }, { status: 204 }]);
     expect(await findTablesWithText(server, [school])).toEqual([]);

@@ -41,7 +41,7 @@ const USER_COLUMNS = {
   'sessions.user_id': { exportKey: 'sessions' },
   'terms_acceptances.user_id': { exportKey: 'termsAcceptances' },
   // Not exported, because these rows belong to another member or to the moderators.
-  'blocks.blocked_id': {},
+  'blocks.blocked_id': { isKept: true },
   'contacts.declined_by': {},
   'moderation_actions.moderator_id': { isKept: true },
   'moderation_cases.author_id': { isKept: true },

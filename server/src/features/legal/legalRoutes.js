@@ -7,6 +7,6 @@ export const legalRoutes = LEGAL_PAGES.map((page) => ({
   path: `/legal/${page}`,
   summary: `Show the ${page} page, in the language of ?lang= or Accept-Language`,
   access: 'public',
-  status: 200,
+  contentTypes: ['text/html'],
   handle: (context, { c }) => showLegalPage(context, c, page),
 }));
