@@ -2,11 +2,11 @@ import { useController } from 'react-hook-form';
 
 import TextField from './TextField';
 
-const FormTextField = ({ control, name, ...textFieldProps }) => {
+const FormTextField = ({ control, name, rules, ...textFieldProps }) => {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
-  } = useController({ control, name });
+  } = useController({ control, name, rules });
 
   return (
     <TextField

@@ -17,5 +17,5 @@ export const getErrorMessage = (error, t) => {
   return t([`errors.codes.${error.code}`, 'errors.unknown']);
 };
 
-export const getFieldErrorMessage = ({ code, limit }, t) =>
-  t([`errors.fields.${code}`, 'errors.fields.invalid'], { limit });
+export const getFieldErrorMessage = ({ code, ...values }, t) =>
+  t([`errors.fields.${code}`, 'errors.fields.invalid'], values);

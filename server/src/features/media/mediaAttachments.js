@@ -60,6 +60,15 @@ const checkSelection = (targetType, mediaIds, rows) => {
   }
 };
 
+/** The rows of `mediaIds` that `target` already has, or that are unexpired uploads of `viewer`. */
+export const lockAvailableMedia = (tx, viewer, target, mediaIds) =>
+  lockAttachableMedia(tx.db, {
+    mediaIds,
+    target,
+    uploaderId: viewer.id,
+    createdAfter: getExpiryCutoff(tx.clock),
+  });
+
 /**
  * Makes `mediaIds` the media of `target`, in order, and deletes the rest. Undefined changes nothing.
  * The caller has inserted or locked the target's row, and has checked that `viewer` may edit it.
@@ -67,12 +76,7 @@ const checkSelection = (targetType, mediaIds, rows) => {
 export const attachMedia = async (tx, viewer, target, mediaIds) => {
   if (mediaIds === undefined) return;
   if (mediaIds.length > 0) {
-    const rows = await lockAttachableMedia(tx.db, {
-      mediaIds,
-      target,
-      uploaderId: viewer.id,
-      createdAfter: getExpiryCutoff(tx.clock),
-    });
+    const rows = await lockAvailableMedia(tx, viewer, target, mediaIds);
     checkSelection(target.type, mediaIds, rows);
     await setMediaTarget(tx.db, mediaIds, target);
   }
