@@ -67,6 +67,17 @@ describe('server processes on one bucket', () => {
     expect(file).toMatchObject({ status: 206, bytes: Buffer.from('ffd8', 'hex') });
   });
 
+  test('returns 503 for an upload that the bucket refuses', async () => {
+    const unauthorizedServer = await cluster.startServer({
+      env: { S3_SECRET_ACCESS_KEY: 'wrong' },
+    });
+    const user = await createTestUser(unauthorizedServer);
+
+    const response = await uploadFile(user, await drawImage().jpeg().toBuffer());
+
+    expect(response).toMatchObject(SERVICE_UNAVAILABLE);
+  });
+
   test('returns 503 for a download during an outage', async () => {
     const image = await createTestImage(uploader);
 
