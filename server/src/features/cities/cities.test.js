@@ -29,6 +29,9 @@ describe('GET /cities?q=', () => {
     ['dubolin', 'Dublin, IE'],
     ['三藩市', 'San Francisco, US'],
     ['雪梨', 'Sydney, AU'],
+    ['多伦多市', 'Toronto, CA'],
+    ['硅谷', 'San Jose, US'],
+    ['dc', 'Washington, US'],
     ['nyc', 'New York, US'],
     ['sao paulo', 'São Paulo, BR'],
     ['lodz', 'Łódź, PL'],
@@ -57,6 +60,10 @@ describe('GET /cities?q=', () => {
       'Auckland, NZ',
       'Oakland, US',
     ]);
+  });
+
+  it('does not match the end of a region name', async () => {
+    expect(await listCityLabels({ q: '加州' })).not.toContain('Omaha, US');
   });
 
   it.each(['%', '_', "'", 'zzzz'])('returns no city for %s', async (q) => {

@@ -55,7 +55,9 @@ export const buildCityKeys = (city, { cityAliases, regionAliases }) => {
     ...regionAliases,
     ...countryNames,
   ]);
-  const fullNameKey = getNameKey(city.nameEn + region + countryNames[0]);
-  const searchText = [...nameKeys, ...listQualifiedKeys(city, regionKeys), fullNameKey].join(' ');
+  const fullNameKeys = listUniqueKeys([city.nameEn + region + countryNames[0], `${city.nameZh}市`]);
+  const searchText = [...nameKeys, ...listQualifiedKeys(city, regionKeys), ...fullNameKeys].join(
+    ' ',
+  );
   return { nameKeys, regionKeys, searchText };
 };

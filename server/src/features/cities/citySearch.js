@@ -1,4 +1,4 @@
-import { and, sql } from 'drizzle-orm';
+import { and, or, sql } from 'drizzle-orm';
 
 import { definePageQuery, mapPage } from '../../db/pagination.js';
 import { cities } from '../../db/tables/cities.js';
@@ -29,16 +29,21 @@ const defineCityPageQuery = (name, sortGroup, filter) => {
 };
 
 const searchKey = sql.placeholder('searchKey');
+const nameText = sql`array_to_string(${cities.nameKeys}, ' ')`;
+
+/** `keyText` holds keys separated by spaces. */
+const buildPrefixFilter = (keyText) => sql`strpos(' ' || ${keyText}, ' ' || ${searchKey}) > 0`;
 
 // A whole name, then the start of a name, then any other match. An empty key starts every name.
 const selectCitiesByName = defineCityPageQuery(
   'select_cities_by_name',
   sql`case
     when ${searchKey} = any(${cities.nameKeys}) then 0
-    when strpos(' ' || array_to_string(${cities.nameKeys}, ' '), ' ' || ${searchKey}) > 0 then 1
+    when ${buildPrefixFilter(nameText)} then 1
     else 2
   end`,
-  sql`strpos(${cities.searchText}, ${searchKey}) > 0`,
+  // A region matches only from its start, because 加州 (California) ends 内布拉斯加州 (Nebraska).
+  or(sql`strpos(${nameText}, ${searchKey}) > 0`, buildPrefixFilter(cities.searchText)),
 );
 
 const distanceM = buildDistanceSql(cities, {
