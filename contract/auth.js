@@ -16,9 +16,12 @@ const signInCodeSchema = createNormalizedTextSchema({ max: 30 })
   .transform((text) => text.replace(/[\s-]/g, ''))
   .refine((code) => SIGN_IN_CODE_PATTERN.test(code), { params: { code: 'invalid_code_format' } });
 
+// Apple's SDK reports a missing value as null.
+const createOptionalSchema = (schema) => schema.nullish().transform((value) => value ?? undefined);
+
 const localeShape = {
-  language: z.enum(LANGUAGES).optional(),
-  chineseScript: z.enum(CHINESE_SCRIPTS).optional(),
+  language: createOptionalSchema(z.enum(LANGUAGES)),
+  chineseScript: createOptionalSchema(z.enum(CHINESE_SCRIPTS)),
 };
 
 export const requestCodeSchema = z.object({ email: emailSchema, ...localeShape });
@@ -31,8 +34,8 @@ export const googleSignInSchema = z.object({
 });
 
 export const appleSignInSchema = googleSignInSchema.extend({
-  nonce: z.string().max(200).optional(),
-  authorizationCode: z.string().max(2000).optional(),
+  nonce: createOptionalSchema(z.string().max(200)),
+  authorizationCode: createOptionalSchema(z.string().max(2000)),
   // Apple gives the name once, to the client. The server shortens it to a display name.
   displayName: createOptionalTextSchema({ max: MAX_LENGTH.title }),
 });

@@ -12,10 +12,10 @@ export const findUserLocale = async (db, email) => {
 };
 
 /** Returns the id of the user with `values.email`, after inserting `values` if there is none. */
-export const findOrInsertUser = async (db, values) => {
+export const findOrInsertUser = async ({ db, clock }, values) => {
   const [user] = await db
     .insert(users)
-    .values(values)
+    .values({ createdAt: clock.now(), ...values })
     // A no-op update, because DO NOTHING returns no row.
     .onConflictDoUpdate({ target: users.email, set: { authId: users.authId } })
     .returning({ id: users.id });

@@ -6,7 +6,7 @@ import {
   sessionSchema,
 } from '@guzhi/contract/auth';
 
-import { getClientAddress } from '../../http/clientAddress.js';
+import { getClientAddress, getClientNetwork } from '../../http/clientAddress.js';
 import { sendSignInCode, signInWithCode } from './emailSignInService.js';
 import { signInWithProvider } from './providerSignInService.js';
 import { endSession } from './sessionService.js';
@@ -20,7 +20,7 @@ export const authRoutes = [
     body: requestCodeSchema,
     handle: (context, { c, body }) => {
       const ipAddress = getClientAddress(c.env.incoming, context.config.trustedProxyCount);
-      return sendSignInCode(context, body, ipAddress);
+      return sendSignInCode(context, body, getClientNetwork(ipAddress));
     },
   },
   {

@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
 import { findSignInCode } from '@guzhi/dev/smtpCatcher.js';
+import { eq } from 'drizzle-orm';
 import { describe, expect, it, vi } from 'vitest';
 
 import { createTestUser } from '../../../test/factories.js';
 import { startTestServer } from '../../../test/testServer.js';
 import { signInCodes } from '../../db/tables/auth.js';
-import { MINUTE_MS } from '../../time.js';
+import { users } from '../../db/tables/users.js';
+import { DAY_MS, MINUTE_MS } from '../../time.js';
 
 const server = await startTestServer();
 
@@ -106,6 +108,24 @@ describe('POST /auth/email', () => {
     const { body } = await submitCode(email, await requestCode(email, { language: 'en' }));
 
     expect(body.user).toMatchObject({ email, language: 'en', displayName: null, cityId: null });
+  });
+
+  it('accepts null for the optional fields of the code request', async () => {
+    const email = createEmail();
+    const code = await requestCode(email, { language: null, chineseScript: null });
+
+    expect((await submitCode(email, code)).status).toBe(200);
+  });
+
+  it("takes a new user's createdAt from the clock", async () => {
+    server.clock.advanceTime(DAY_MS);
+    const startTime = server.clock.now();
+    const email = createEmail();
+
+    await submitCode(email, await requestCode(email));
+
+    const [{ createdAt }] = await server.db.select().from(users).where(eq(users.email, email));
+    expect(createdAt.getTime()).toBeGreaterThan(startTime.getTime());
   });
 
   it('normalizes a full-width address and code', async () => {

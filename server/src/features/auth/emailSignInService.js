@@ -30,11 +30,11 @@ const chooseMailLocale = async (db, { email, language, chineseScript }) => {
   };
 };
 
-export const sendSignInCode = async (context, input, ipAddress) => {
+export const sendSignInCode = async (context, input, clientNetwork) => {
   const { config, db, clock, mailer, logger } = context;
   const emailHmac = computeHmac(config, input.email);
   const limits = [
-    ['signInCodesPerIpAddress', computeHmac(config, ipAddress)],
+    ['signInCodesPerIpAddress', computeHmac(config, clientNetwork)],
     ['signInCodesPerDay', emailHmac],
     ['signInCodesPerMinute', emailHmac],
   ];
@@ -76,7 +76,7 @@ export const signInWithCode = async (context, { email, code }) => {
     await deleteCode(tx.db, emailHmac);
     const { language, chineseScript } = storedCode;
     const newUser = { authId: `email:${email}`, email, language, chineseScript };
-    const userId = await findOrInsertUser(tx.db, newUser);
+    const userId = await findOrInsertUser(tx, newUser);
     await inheritSuspension(tx, userId, email);
     return createSession(tx, userId);
   });

@@ -78,6 +78,18 @@ describe('Apple', () => {
     expect((await signIn('apple', claims, { nonce })).status).toBe(expectedStatus);
   });
 
+  it('accepts null for every optional field', async () => {
+    const fields = {
+      nonce: null,
+      authorizationCode: null,
+      displayName: null,
+      language: null,
+      chineseScript: null,
+    };
+
+    expect((await signIn('apple', {}, fields)).status).toBe(200);
+  });
+
   it('keeps the name of the first sign-in', async () => {
     const sub = randomUUID();
     await signIn('apple', { sub }, { displayName: '林小梅' });

@@ -24,7 +24,7 @@ export const signInWithProvider = async (context, provider, input) => {
 
   return runTransaction(context, async (tx) => {
     const identity = await lockIdentity(tx.db, { provider, subject });
-    const userId = identity?.userId ?? (await findOrInsertUser(tx.db, newUser));
+    const userId = identity?.userId ?? (await findOrInsertUser(tx, newUser));
     await upsertIdentity(tx.db, { provider, subject, userId, refreshToken });
     await inheritSuspension(tx, userId, newUser.email, [{ provider, subject }]);
     return createSession(tx, userId);
