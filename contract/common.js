@@ -39,7 +39,11 @@ export const idempotencyHeadersSchema = z.object({
 export const createPageSchema = (itemSchema) =>
   z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
 
-const fieldErrorSchema = z.object({ code: z.string(), limit: z.number().optional() });
+const fieldErrorSchema = z.object({
+  code: z.string(),
+  limit: z.number().optional(),
+  position: z.int().optional(),
+});
 
 export const errorSchema = z
   .object({

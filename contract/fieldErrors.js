@@ -8,6 +8,8 @@ export const FIELD_ERROR_CODES = [
   'too_big',
   'too_many',
   'too_many_images',
+  'image_unavailable',
+  'markdown_too_complex',
   'invalid_characters',
   'invalid_email',
   'invalid_code_format',
