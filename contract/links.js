@@ -18,6 +18,25 @@ const SHARE_PATH = new RegExp(
 const URL_DELIMITER =
   /[\p{Script=Han}\u3000-\u303f\uff00-\uffef\u2014\u2018-\u201d\u2026\p{Extended_Pictographic}]/gu;
 
+// Han characters belong to a URL that is incomplete without them: the title of a Wikipedia or Baidu
+// Baike entry, a query value, and a path segment that a slash or a file extension follows.
+const HAN_URL_PARTS = [
+  /(?<=\/wiki\/|\/item\/|[?&]\w{1,30}=)\p{Script=Han}[\p{Script=Han}\d_()·+-]*/gu,
+  /(?<=\/)\p{Script=Han}[\p{Script=Han}\d_-]*(?=\/|\.(?:html?|pdf)\b)/gu,
+];
+const HAN_CHARACTER = /\p{Script=Han}/gu;
+
+/** Keeps the length of `text`, so that offsets into the result are offsets into `text`. */
+const maskMatches = (text, pattern, character) =>
+  text.replace(pattern, (match) => character.repeat(match.length));
+
+const maskHanUrlParts = (text) =>
+  HAN_URL_PARTS.reduce(
+    (maskedText, pattern) =>
+      maskedText.replace(pattern, (part) => maskMatches(part, HAN_CHARACTER, 'x')),
+    text,
+  );
+
 const measureAppLinkPath = (text, startIndex) =>
   SHARE_PATH.exec(text.slice(startIndex))?.[0].length ?? 0;
 
@@ -29,9 +48,9 @@ const linkify = new LinkifyIt({ fuzzyEmail: false })
 
 /** Returns the http(s) and app-scheme links in `text`, with their UTF-16 offsets. */
 export const findLinks = (text) => {
-  const spacedText = text.replace(URL_DELIMITER, (delimiter) => ' '.repeat(delimiter.length));
-  return (linkify.match(spacedText) ?? []).map((match) => ({
-    url: match.raw,
+  const maskedText = maskMatches(maskHanUrlParts(text), URL_DELIMITER, ' ');
+  return (linkify.match(maskedText) ?? []).map((match) => ({
+    url: text.slice(match.index, match.lastIndex),
     startIndex: match.index,
     endIndex: match.lastIndex,
   }));

@@ -18,6 +18,25 @@ describe('findLinks', () => {
     expect(findLinks(text).map((link) => link.url)).toEqual(expectedUrls);
   });
 
+  it.each([
+    'https://zh.wikipedia.org/wiki/多伦多',
+    'https://zh.wikipedia.org/wiki/伦敦_(安大略省)',
+    'https://baike.baidu.com/item/多伦多/33226',
+    'https://www.google.com/search?q=牙医+北约克&hl=zh',
+    'https://example.com/指南/新移民手册.pdf',
+  ])('keeps the Han characters of %s', (url) => {
+    expect(findLinks(`详情见${url}，很好`)).toMatchObject([{ url }]);
+  });
+
+  it.each([
+    'https://example.com/',
+    'https://example.com/visa/',
+    'https://example.com/?token=YQ==',
+    'https://en.wikipedia.org/wiki/Toronto',
+  ])('ends %s at the Chinese text that follows it', (url) => {
+    expect(findLinks(`${url}上面有说明`)).toMatchObject([{ url }]);
+  });
+
   it('returns offsets into the original text after astral characters', () => {
     const text = '𠮷野家😋https://example.com/a很好';
 

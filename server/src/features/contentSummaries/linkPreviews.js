@@ -6,7 +6,9 @@ const findInAppLinks = (publicUrl, text, maxCount) => {
   const linksByTarget = new Map();
   for (const { url } of findLinks(text)) {
     const target = parseShareUrl(publicUrl, url);
-    if (target && !linksByTarget.has(target.id)) linksByTarget.set(target.id, { url, ...target });
+    if (!target) continue;
+    const targetKey = `${target.type}/${target.id}`;
+    if (!linksByTarget.has(targetKey)) linksByTarget.set(targetKey, { url, ...target });
   }
   return [...linksByTarget.values()].slice(0, maxCount);
 };
