@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { createTestPost, createTestUser, createTestUsers } from '../../../test/factories.js';
 import { listAllIds } from '../../../test/lists.js';
+import { createTestImage } from '../../../test/mediaFactories.js';
 import { startTestServer } from '../../../test/testServer.js';
 import { posts } from '../../db/tables/posts.js';
 
@@ -59,6 +60,34 @@ describe('GET /posts', () => {
     const [card] = (await getFeed(author)).body.items;
 
     expect([card.body, card.bodyPreview]).toEqual([undefined, `${'字'.repeat(60)}…`]);
+  });
+
+  it('keeps 20 cards with a photo, a 40-character title and 5 tags under 20 KB', async () => {
+    const author = await createTestUser(server);
+    await author.api.patch('/me', { avatarId: (await createTestImage(author)).id });
+    const fields = {
+      title: '题'.repeat(40),
+      body: '字'.repeat(5000),
+      tags: ['租房信息', '北约克', '留学生活', '新移民', '二手转让'],
+    };
+    for (let index = 0; index < 21; index += 1) {
+      await createTestPost(author, { ...fields, mediaIds: [(await createTestImage(author)).id] });
+    }
+
+    const { body } = await getFeed(author);
+
+    expect(body.items).toHaveLength(20);
+    expect(Buffer.byteLength(JSON.stringify(body))).toBeLessThan(20_000);
+  });
+
+  it('keeps one line of bodyPreview beside a photo and a 100-character title', async () => {
+    const author = await createTestUser(server);
+    const mediaIds = [(await createTestImage(author)).id];
+    await createTestPost(author, { title: '题'.repeat(100), body: '字'.repeat(5000), mediaIds });
+
+    const [card] = (await getFeed(author)).body.items;
+
+    expect(card.bodyPreview).toBe(`${'字'.repeat(15)}…`);
   });
 
   it.each([

@@ -4,6 +4,7 @@ import { foldText } from '../../text/foldText.js';
 import { getLinkPreviews } from '../contentSummaries/linkPreviews.js';
 import { formatMedia } from '../media/mediaViews.js';
 import { formatUserSummary } from '../users/userSummary.js';
+import { limitCardSize } from './bodyPreview.js';
 import {
   selectAuthorFeed,
   selectCityFeed,
@@ -12,12 +13,13 @@ import {
 } from './postQueries.js';
 import { findReply } from './replyViews.js';
 
-export const formatPostCard = (config, { author, firstMedia, ...post }) => ({
-  ...post,
-  authorId: author.id,
-  author: formatUserSummary(config, author),
-  media: firstMedia ? [formatMedia(config, firstMedia)] : [],
-});
+export const formatPostCard = (config, { author, firstMedia, ...post }) =>
+  limitCardSize({
+    ...post,
+    authorId: author.id,
+    author: formatUserSummary(config, author),
+    media: firstMedia ? [formatMedia(config, firstMedia)] : [],
+  });
 
 const selectFeed = (db, { tag, ...values }) => {
   if (values.authorId) return selectAuthorFeed(db, values);
