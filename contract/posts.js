@@ -4,6 +4,7 @@ import { citySchema } from './cities.js';
 import { idSchema, pageQuerySchema, timestampSchema } from './common.js';
 import { MAX_LENGTH } from './limits.js';
 import { linkPreviewSchema } from './links.js';
+import { createOptionalListSchema } from './lists.js';
 import { mediaIdsSchema, mediaSchema } from './media.js';
 import { tagListSchema, tagSchema } from './tags.js';
 import { createOptionalTextSchema, createTextSchema } from './text.js';
@@ -13,8 +14,8 @@ export const createPostSchema = z.object({
   cityId: idSchema,
   title: createOptionalTextSchema({ max: MAX_LENGTH.title }),
   body: createTextSchema({ max: MAX_LENGTH.postBody }),
-  tags: tagListSchema.optional(),
-  mediaIds: mediaIdsSchema.optional(),
+  tags: createOptionalListSchema(tagListSchema),
+  mediaIds: createOptionalListSchema(mediaIdsSchema),
   placeId: idSchema.nullish(),
 });
 

@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { runTransaction } from '../../db/transaction.js';
 import { createInputError, createNotFoundError, requireOwner } from '../../http/ApiError.js';
 import { requireCity } from '../cities/cityQueries.js';
@@ -7,7 +9,13 @@ import { consumeRateLimit } from '../rateLimits/rateLimitService.js';
 import { syncScamWarning } from '../scamDetection/scamWarnings.js';
 import { indexContent } from '../searchIndex/searchIndex.js';
 import { buildBodyPreview } from './bodyPreview.js';
-import { insertPost, isPlaceVisible, lockVisiblePost, updatePostRow } from './postQueries.js';
+import {
+  insertPost,
+  isPlaceVisible,
+  lockVisiblePost,
+  selectPostDetail,
+  updatePostRow,
+} from './postQueries.js';
 import { getPost } from './postViews.js';
 import { selectVisibleReply } from './replyQueries.js';
 import { deduplicateTags, syncPostTags } from './tagService.js';
@@ -61,7 +69,20 @@ export const createPost = async (context, viewer, input, idempotencyKey) => {
   return getPost(context, viewer, postId);
 };
 
+const hasContentChanged = async (db, viewer, postId, content) => {
+  const [{ title, body, tags, place, media }] = await selectPostDetail(db, {
+    postId,
+    viewerId: viewer.id,
+  });
+  const mediaIds = media.map(({ id }) => id);
+  const storedContent = { title, body, tags, placeId: place?.id ?? null, mediaIds };
+  return !isDeepStrictEqual({ ...storedContent, ...content }, storedContent);
+};
+
 const editContent = async (tx, viewer, postId, content) => {
+  // A retry after a lost response sends the same content again, which must not set `editedAt`.
+  if (!(await hasContentChanged(tx.db, viewer, postId, content))) return;
+
   await checkPlace(tx.db, viewer, content.placeId);
   await attachMedia(tx, viewer, { type: 'post', id: postId }, content.mediaIds);
   const changes = { ...buildContentColumns(content), editedAt: tx.clock.now() };
@@ -76,7 +97,7 @@ export const updatePost = async (context, viewer, postId, input) => {
   await runTransaction(context, async (tx) => {
     const post = await lockPost(tx.db, viewer, postId);
     requireOwner(viewer, post.authorId);
-    if (Object.keys(content).length > 0) await editContent(tx, viewer, postId, content);
+    await editContent(tx, viewer, postId, content);
     if (pinnedReplyId) await checkPinnedReply(tx.db, viewer, postId, pinnedReplyId);
     if (isResolved !== undefined || pinnedReplyId !== undefined) {
       await updatePostRow(tx.db, postId, { isResolved, pinnedReplyId });

@@ -19,6 +19,14 @@ const sendPost = (author, fields, headers) =>
   author.api.post('/posts', { cityId: author.cityId, body: '求推荐牙医', ...fields }, headers);
 
 describe('POST /posts', () => {
+  it('accepts null for each optional field', async () => {
+    const fields = { title: null, tags: null, mediaIds: null, placeId: null };
+
+    const post = await createTestPost(await createTestUser(server), fields);
+
+    expect(post).toMatchObject({ title: null, tags: [], media: [], placeId: null });
+  });
+
   it('returns 201 and the post with its text as typed', async () => {
     const author = await createTestUser(server, { displayName: '小梅' });
 
@@ -87,6 +95,16 @@ describe('PATCH /posts/:id', () => {
     const { body } = await author.api.patch(`/posts/${post.id}`, { body: '新内容' });
 
     expect(body).toEqual({ ...post, body: '新内容', editedAt: expect.any(String) });
+  });
+
+  it('leaves editedAt null when the content is unchanged', async () => {
+    const author = await createTestUser(server);
+    const fields = { title: '标题', body: '内容', tags: ['租房'], mediaIds: [], placeId: null };
+    const post = await createTestPost(author, fields);
+
+    const { body } = await author.api.patch(`/posts/${post.id}`, fields);
+
+    expect(body.editedAt).toBeNull();
   });
 
   it('clears the title when it is blank', async () => {

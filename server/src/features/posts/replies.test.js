@@ -78,6 +78,15 @@ describe('PATCH /replies/:id', () => {
 
     expect(body).toEqual({ ...reply, body: '更正', editedAt: expect.any(String) });
   });
+
+  it('leaves editedAt null when the body is unchanged', async () => {
+    const { replier, post } = await createThread();
+    const reply = await createTestReply(replier, post);
+
+    const { body } = await replier.api.patch(`/replies/${reply.id}`, { body: reply.body });
+
+    expect(body.editedAt).toBeNull();
+  });
 });
 
 describe('DELETE /replies/:id', () => {

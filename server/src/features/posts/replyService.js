@@ -21,6 +21,7 @@ const lockOwnReply = async (db, viewer, replyId) => {
   const [reply] = await selectVisibleReply(db, { replyId, viewerId: viewer.id });
   if (!reply) throw createNotFoundError('reply', replyId);
   requireOwner(viewer, reply.author.id);
+  return reply;
 };
 
 export const createReply = async (context, viewer, { postId, parentId, body }, idempotencyKey) => {
@@ -56,7 +57,9 @@ export const createReply = async (context, viewer, { postId, parentId, body }, i
 
 export const updateReply = async (context, viewer, replyId, { body }) => {
   await runTransaction(context, async (tx) => {
-    await lockOwnReply(tx.db, viewer, replyId);
+    const storedReply = await lockOwnReply(tx.db, viewer, replyId);
+    if (body === storedReply.body) return;
+
     const reply = await updateReplyRow(tx.db, replyId, { body, editedAt: tx.clock.now() });
     await indexContent(tx.db, 'reply', replyId);
     await syncScamWarning(tx, 'reply', reply);
