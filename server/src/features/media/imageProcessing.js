@@ -12,8 +12,8 @@ import { createThumbnail } from './thumbnails.js';
 // The long side is limited only by what phones can draw, so a long screenshot stays readable.
 const SIZE_LIMITS = { maxShortSide: 1440, maxLongSide: 16_000 };
 
-// A progressive image or a GIF cannot be decoded row by row: 100 megapixels would take 350 MB.
-const MAX_BUFFERED_PIXELS = 25_000_000;
+// A progressive image or a GIF cannot be decoded row by row: 100 megapixels take 350 MB or more.
+const MEMORY_INTENSIVE_PIXELS = 25_000_000;
 
 // Beyond either limit, an animation keeps only its first frame.
 const MAX_ANIMATION_FRAME_COUNT = 500;
@@ -22,7 +22,8 @@ const MAX_ANIMATION_PIXELS = 40_000_000;
 // Each upload is processed once, so a cache would only hold memory and file descriptors.
 sharp.cache(false);
 sharp.concurrency(1);
-const limitConcurrency = pLimit(2);
+const runConcurrently = pLimit(2);
+const runSerially = pLimit(1);
 
 const throwDecodeError = () => {
   throw new ApiError('invalid_media', 'file is a corrupt or truncated image');
@@ -34,12 +35,15 @@ const readHeader = async (inputPath) => {
   const { autoOrient: size, pages: frameCount = 1, format, isProgressive } = metadata;
 
   const pixelCount = size.width * size.height;
-  const maxPixelCount = isProgressive || format === 'gif' ? MAX_BUFFERED_PIXELS : MAX_IMAGE_PIXELS;
-  if (pixelCount > maxPixelCount) {
-    throw new ApiError('too_large', `pixel count (${pixelCount}) must be <= ${maxPixelCount}`);
+  if (pixelCount > MAX_IMAGE_PIXELS) {
+    throw new ApiError('too_large', `pixel count (${pixelCount}) must be <= ${MAX_IMAGE_PIXELS}`);
   }
   const maxFrameCount = Math.min(MAX_ANIMATION_FRAME_COUNT, MAX_ANIMATION_PIXELS / pixelCount);
-  return { size, isAnimated: frameCount > 1 && frameCount <= maxFrameCount };
+  return {
+    size,
+    isAnimated: frameCount > 1 && frameCount <= maxFrameCount,
+    isMemoryIntensive: (isProgressive || format === 'gif') && pixelCount > MEMORY_INTENSIVE_PIXELS,
+  };
 };
 
 // sharp converts to sRGB and writes no metadata by default.
@@ -54,11 +58,14 @@ const encodeImage = (inputPath, size, isAnimated) => {
 };
 
 /** Writes the image to serve and its thumbnail into `outputDirectory`. */
-export const processImage = (inputPath, outputDirectory) =>
-  limitConcurrency(async () => {
-    const { size: inputSize, isAnimated } = await readHeader(inputPath);
-    const size = fitSize(inputSize, SIZE_LIMITS);
-    const filePath = path.join(outputDirectory, isAnimated ? 'image.webp' : 'image.jpg');
+export const processImage = async (inputPath, outputDirectory) => {
+  const { size: inputSize, isAnimated, isMemoryIntensive } = await readHeader(inputPath);
+  const size = fitSize(inputSize, SIZE_LIMITS);
+  const filePath = path.join(outputDirectory, isAnimated ? 'image.webp' : 'image.jpg');
+
+  const runTask = isMemoryIntensive ? runSerially : runConcurrently;
+  return runTask(async () => {
     await writeFile(filePath, await encodeImage(inputPath, size, isAnimated));
     return { filePath, ...size, ...(await createThumbnail(filePath, size, outputDirectory)) };
   });
+};

@@ -91,6 +91,12 @@ test.each([
   expect(await readMetadata(bytes)).toMatchObject(expectedSize);
 });
 
+test('accepts a progressive JPEG of 48 megapixels', async () => {
+  const photo = drawImage({ width: 8000, height: 6000 }).jpeg({ progressive: true });
+
+  expect((await uploadImage(photo)).media).toMatchObject({ width: 1920, height: 1440 });
+});
+
 test('crops the thumbnail of a long screenshot from its top', async () => {
   const screenshot = drawImage({ width: 200, height: 400 }).extend({
     bottom: 2000,

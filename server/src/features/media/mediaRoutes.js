@@ -43,7 +43,7 @@ export const mediaRoutes = [
     summary: 'Download a media file, or one byte range of it',
     access: 'public',
     params: z.object({ key: z.string() }),
-    status: 200,
+    contentTypes: ['image/*', 'video/*'],
     handle: (context, { c, params }) => serveMediaFile(context, c, params.key),
   },
 ];

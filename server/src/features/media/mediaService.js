@@ -28,7 +28,7 @@ const saveMedia = async (context, uploaderId, type, processedMedia) => {
 };
 
 /** Stores a processed copy of a local file as an unattached upload. */
-export const createMediaFromFile = (context, uploaderId, inputPath) =>
+const createMediaFromFile = (context, uploaderId, inputPath) =>
   runInTemporaryDirectory(async (outputDirectory) => {
     const type = await detectMediaType(inputPath);
     const processedMedia =

@@ -64,6 +64,15 @@ describe('upload', () => {
     expect([status, body.error.code]).toEqual([400, 'video_too_long']);
   });
 
+  test('accepts a video with the name and MIME type of an image', async () => {
+    const { body } = await uploadFile(author, await encodeVideo(), {
+      name: 'photo.jpg',
+      type: 'image/jpeg',
+    });
+
+    expect(body.type).toBe('video');
+  });
+
   test('returns 415 for a codec outside the allow-list', async () => {
     const bytes = await encodeVideo({ codec: 'mjpeg', pixelFormat: 'yuvj420p' });
 
