@@ -53,7 +53,13 @@ const PhotoViewer = ({ photos, initialIndex = 0, onClose }) => {
             onSwipe={(direction) => direction === 'down' && onClose()}
           />
           {photo && isLongImage(photo) && (
-            <LongImagePage key={photo.id} photo={photo} width={width} onSwipe={stepIndex} />
+            <LongImagePage
+              key={photo.id}
+              photo={photo}
+              width={width}
+              onSwipe={stepIndex}
+              onTap={() => onClose()}
+            />
           )}
         </View>
       </GestureHandlerRootView>

@@ -102,7 +102,9 @@ describe('MediaField', () => {
   it('explains a refused file and offers no retry', async () => {
     await failVideoUpload('unsupported_media');
 
-    expect(screen.getByRole('alert')).toHaveTextContent("This file type isn't supported.");
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      "This file type isn't supported. Choose a JPEG or PNG photo, or an MP4 or MOV video.",
+    );
     expect(queryButton('Retry upload')).toBeNull();
   });
 
