@@ -3,11 +3,14 @@ import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing } from '../constants/theme';
+import { sizes, spacing } from '../constants/theme';
 import Button from './Button';
 import ErrorNotice from './ErrorNotice';
 import FooterBar from './FooterBar';
 import Screen from './Screen';
+
+// Below the caret, this leaves room for the input's padding and one row of suggestions.
+const CARET_CLEARANCE = spacing.lg + sizes.touchTarget;
 
 /** Keeps the focused input and the submit button above the keyboard. `error` is an ApiError. */
 const FormScreen = ({
@@ -26,7 +29,7 @@ const FormScreen = ({
   return (
     <Screen avoidsKeyboard={false} {...screenProps}>
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight + spacing.xxl}
+        bottomOffset={footerHeight + CARET_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >

@@ -1,20 +1,11 @@
 import { createFakeServer } from '@guzhi/dev/fakeServer/createFakeServer';
 import { buildPost, buildUser } from '@guzhi/dev/fakeServer/factories';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { buildPickedImage } from '@guzhi/dev/fakeServer/mediaFactories';
+import { act, screen } from '@testing-library/react-native';
 
 import { navigationRef } from '../../navigation/navigationRef';
 import { renderScreen } from '../../test/renderApp';
-
-const PHOTO = {
-  type: 'image',
-  uri: 'file:///picker/room.jpg',
-  name: 'room.jpg',
-  mimeType: 'image/jpeg',
-  width: 1600,
-  height: 1200,
-  byteCount: 300_000,
-  durationMs: null,
-};
+import { fillField, pressButton } from '../../test/sessionSteps';
 
 const renderComposer = async (options) => {
   const result = await renderScreen('ComposePost', options);
@@ -27,18 +18,15 @@ const reopenComposer = async () => {
   await screen.findByLabelText('Text');
 };
 
-const typeText = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
-const pressByLabel = async (label) => fireEvent.press(await screen.findByLabelText(label));
-
 const publishPost = async () => {
-  await pressByLabel('Publish');
+  await pressButton('Publish');
   await screen.findByText('Posted');
 };
 
 describe('Compose Post', () => {
   it('shows the published post in the Forum tab', async () => {
     await renderComposer();
-    typeText('Text', 'Any badminton clubs?');
+    await fillField('Text', 'Any badminton clubs?');
 
     await publishPost();
 
@@ -48,9 +36,9 @@ describe('Compose Post', () => {
 
   it('rejects a blank body without a request', async () => {
     const { server } = await renderComposer();
-    typeText('Text', '\u3000 ');
+    await fillField('Text', '\u3000 ');
 
-    await pressByLabel('Publish');
+    await pressButton('Publish');
 
     expect(await screen.findByText('This is required.')).toBeOnTheScreen();
     expect(server.findRequests('POST /posts')).toEqual([]);
@@ -59,10 +47,10 @@ describe('Compose Post', () => {
   it('publishes suggested, confirmed and unconfirmed tags', async () => {
     const server = createFakeServer({ records: { posts: [buildPost({ tags: ['housing'] })] } });
     await renderComposer({ server });
-    typeText('Text', 'Room wanted');
-    await pressByLabel('Add tag housing');
-    typeText('Tags', 'ＵｏｆＴ，');
-    typeText('Tags', '#留学');
+    await fillField('Text', 'Room wanted');
+    await pressButton('Add tag housing');
+    await fillField('Tags', 'ＵｏｆＴ，');
+    await fillField('Tags', '#留学');
 
     await publishPost();
 
@@ -75,7 +63,7 @@ describe('Compose Post', () => {
   ])('shows the exceeded limit for the tags "%s"', async (text, expectedMessage) => {
     await renderComposer();
 
-    typeText('Tags', text);
+    await fillField('Tags', text);
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });
@@ -83,14 +71,27 @@ describe('Compose Post', () => {
   it('sends an edit made after a lost response as an update', async () => {
     const { server } = await renderComposer();
     server.failNext('POST /posts', 'lost_response');
-    typeText('Text', 'Room wanted');
-    await pressByLabel('Publish');
+    await fillField('Text', 'Room wanted');
+    await pressButton('Publish');
     await screen.findByText(/took too long/);
 
-    typeText('Text', 'Room wanted from May');
+    await fillField('Text', 'Room wanted from May');
     await publishPost();
 
     expect(server.records.posts.map((post) => post.body)).toEqual(['Room wanted from May']);
+  });
+
+  it('creates a new post when the post of a lost response was deleted', async () => {
+    const { server } = await renderComposer();
+    server.failNext('POST /posts', 'lost_response');
+    await fillField('Text', 'Room wanted');
+    await pressButton('Publish');
+    await screen.findByText(/took too long/);
+    server.records.posts.pop();
+
+    await publishPost();
+
+    expect(server.records.posts.map((post) => post.body)).toEqual(['Room wanted']);
   });
 
   it('loads the full body for editing, not the preview', async () => {
@@ -99,8 +100,8 @@ describe('Compose Post', () => {
     const server = createFakeServer({ user, records: { posts: [post] } });
     await renderComposer({ server, params: { id: post.id } });
 
-    typeText('Title', 'New title');
-    await pressByLabel('Save');
+    await fillField('Title', 'New title');
+    await pressButton('Save');
 
     await screen.findByText('Post updated');
     expect(server.records.posts).toMatchObject([{ title: 'New title', body: 'The full body' }]);
@@ -110,10 +111,10 @@ describe('Compose Post', () => {
 describe('Compose Post draft', () => {
   it('restores text, tags and media after a restart', async () => {
     const { server, adapters, unmount } = await renderComposer();
-    adapters.mediaPicker.pickImages.mockResolvedValue([PHOTO]);
-    typeText('Text', 'Room for rent');
-    typeText('Tags', 'housing,');
-    await pressByLabel('Add photos');
+    adapters.mediaPicker.pickImages.mockResolvedValue([buildPickedImage()]);
+    await fillField('Text', 'Room for rent');
+    await fillField('Tags', 'housing,');
+    await pressButton('Add photos');
     await screen.findByLabelText(/^Remove photo/);
 
     unmount();
@@ -127,7 +128,7 @@ describe('Compose Post draft', () => {
 
   it('opens empty after publishing', async () => {
     await renderComposer();
-    typeText('Text', 'Room for rent');
+    await fillField('Text', 'Room for rent');
     await publishPost();
 
     await reopenComposer();
@@ -137,12 +138,12 @@ describe('Compose Post draft', () => {
 
   it('empties the form when the user discards the restored draft', async () => {
     await renderComposer();
-    typeText('Text', 'Room for rent');
-    await pressByLabel('Back');
+    await fillField('Text', 'Room for rent');
+    await pressButton('Back');
     await reopenComposer();
 
-    await pressByLabel('Start over');
-    await pressByLabel('Discard draft');
+    await pressButton('Start over');
+    await pressButton('Discard draft');
 
     expect(screen.getByLabelText('Text')).toHaveDisplayValue('');
   });

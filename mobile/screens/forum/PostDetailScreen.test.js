@@ -1,12 +1,14 @@
+import { DEFAULT_PAGE_SIZE } from '@guzhi/contract/limits';
 import { buildAppLink, buildShareUrl } from '@guzhi/contract/links';
 import { createFakeServer } from '@guzhi/dev/fakeServer/createFakeServer';
 import { buildPost, buildUser } from '@guzhi/dev/fakeServer/factories';
 import { buildReply } from '@guzhi/dev/fakeServer/forumFactories';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 
 import { navigationRef } from '../../navigation/navigationRef';
 import { renderScreen } from '../../test/renderApp';
+import { fillField, pressButton } from '../../test/sessionSteps';
 
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
@@ -24,13 +26,11 @@ const renderPost = async (postFields = {}, replyFields = []) => {
   return { post, replies, server, adapters };
 };
 
-const pressByLabel = async (label) => fireEvent.press(await screen.findByLabelText(label));
-const pressByText = async (text) => fireEvent.press(await screen.findByText(text));
-const typeReply = (body) => fireEvent.changeText(screen.getByLabelText('Your reply'), body);
+const pressByText = async (text) => fireEventAsync.press(await screen.findByText(text));
 
 const sendReply = async (body) => {
-  typeReply(body);
-  await pressByLabel('Send');
+  await fillField('Your reply', body);
+  await pressButton('Send');
 };
 
 describe('Post Detail links', () => {
@@ -51,7 +51,7 @@ describe('Post Detail links', () => {
       linkPreviews: [{ ...target, url, isAvailable: true, title: 'Winter tyres' }],
     });
 
-    fireEvent.press(await screen.findByRole('button', { name: /Winter tyres/ }));
+    await pressButton(/Winter tyres/);
 
     await waitFor(() => expect(navigationRef.getCurrentRoute().params).toEqual({ id: target.id }));
   });
@@ -65,7 +65,7 @@ describe('Post Detail links', () => {
   it('passes the public link to the share sheet', async () => {
     const { post, adapters } = await renderPost({ title: 'Dentist?' });
 
-    await pressByLabel('Share');
+    await pressButton('Share');
     await pressByText('Share to…');
 
     const expectedUrl = buildShareUrl(adapters.transport.apiUrl, { type: 'post', id: post.id });
@@ -94,10 +94,23 @@ describe('Post Detail replies', () => {
     expect(screen.getByLabelText('Your reply')).toHaveDisplayValue('');
   });
 
+  it('shows a new reply without loading the later pages', async () => {
+    const { server } = await renderPost(
+      {},
+      Array(5 * DEFAULT_PAGE_SIZE).fill({ body: 'Old answer' }),
+    );
+    await screen.findAllByText('Old answer');
+
+    await sendReply('New answer');
+
+    expect(await screen.findByText('New answer')).toBeOnTheScreen();
+    expect(server.findRequests('GET /posts/:id/replies')).toHaveLength(1);
+  });
+
   it('sends parentId when the user answers a reply', async () => {
     const { replies } = await renderPost({}, [{ author: buildUser({ displayName: 'Lin' }) }]);
 
-    await pressByLabel('Reply to Lin');
+    await pressButton('Reply to Lin');
     await sendReply('Thank you');
 
     await screen.findByText('Thank you');
@@ -128,9 +141,9 @@ describe('Post Detail replies', () => {
 
   it('restores the typed text after the user backs out', async () => {
     const { post } = await renderPost();
-    typeReply('Half an answer');
+    await fillField('Your reply', 'Half an answer');
 
-    await pressByLabel('Back');
+    await pressButton('Back');
     await act(async () => navigationRef.navigate('PostDetail', { id: post.id }));
 
     expect(await screen.findByDisplayValue('Half an answer')).toBeOnTheScreen();
@@ -152,32 +165,32 @@ describe('Post Detail replies', () => {
 
   it('shows an edited reply on return to the post', async () => {
     await renderPost({}, [{ body: 'Answer 1', author: viewer }]);
-    await pressByLabel(/^Options for/);
+    await pressButton(/^Options for/);
     await pressByText('Edit reply');
 
-    fireEvent.changeText(await screen.findByDisplayValue('Answer 1'), 'Answer 2');
-    await pressByLabel('Save');
+    await fireEventAsync.changeText(await screen.findByDisplayValue('Answer 1'), 'Answer 2');
+    await pressButton('Save');
 
     expect(await screen.findByText('Answer 2')).toBeOnTheScreen();
   });
 
   it('asks before leaving an unsaved reply edit', async () => {
     await renderPost({}, [{ body: 'Answer 1', author: viewer }]);
-    await pressByLabel(/^Options for/);
+    await pressButton(/^Options for/);
     await pressByText('Edit reply');
 
-    fireEvent.changeText(await screen.findByDisplayValue('Answer 1'), 'Answer 2');
-    await pressByLabel('Back');
+    await fireEventAsync.changeText(await screen.findByDisplayValue('Answer 1'), 'Answer 2');
+    await pressButton('Back');
 
     expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
   });
 
   it('deletes a reply after confirmation', async () => {
     await renderPost({}, [{ author: viewer }]);
-    await pressByLabel(/^Options for/);
+    await pressButton(/^Options for/);
 
     await pressByText('Delete reply');
-    await pressByLabel('Delete');
+    await pressButton('Delete');
 
     expect(await screen.findByText('No replies yet')).toBeOnTheScreen();
   });
@@ -187,7 +200,7 @@ describe('Post Detail author actions', () => {
   it('resolves the post when its author accepts an answer', async () => {
     await renderPost({ author: viewer }, [{}]);
 
-    await pressByLabel(/^Options for/);
+    await pressButton(/^Options for/);
     await pressByText('Accept as the answer');
 
     expect(await screen.findByText('Accepted answer')).toBeOnTheScreen();
@@ -196,10 +209,10 @@ describe('Post Detail author actions', () => {
 
   it('removes a deleted post from Home', async () => {
     await renderPost({ author: viewer });
-    await pressByLabel('More options');
+    await pressButton('More options');
 
     await pressByText('Delete post');
-    await pressByLabel('Delete');
+    await pressButton('Delete');
 
     expect(await screen.findByText('Be the first to post here')).toBeOnTheScreen();
   });
@@ -207,7 +220,7 @@ describe('Post Detail author actions', () => {
   it('offers no author actions to another user', async () => {
     await renderPost();
 
-    await pressByLabel('More options');
+    await pressButton('More options');
 
     await screen.findByText('Copy text');
     expect(screen.queryByText(/Edit post|Delete post|Mark as resolved/)).not.toBeOnTheScreen();

@@ -19,7 +19,7 @@ const TagField = ({ form, cityId, readOnly }) => {
   const { t } = useTranslation();
   const { control, setValue } = form;
   const {
-    field: { value: tags },
+    field: { ref, value: tags },
     fieldState,
   } = useController({ control, name: 'tags' });
   const {
@@ -31,6 +31,8 @@ const TagField = ({ form, cityId, readOnly }) => {
   const suggestions = mergeTags(typedTags.slice(-1), matchingTags).filter(
     (tag) => !tags.includes(tag),
   );
+  // Below the suggestions, an error would be behind the keyboard.
+  const canAddTag = tags.length < MAX_TAG_COUNT && !fieldState.invalid;
 
   const setTags = (nextTags) => setValue('tags', nextTags, { shouldValidate: true });
 
@@ -65,6 +67,7 @@ const TagField = ({ form, cityId, readOnly }) => {
         </View>
       )}
       <Input
+        ref={ref}
         aria-label={t('forum.compose.tagsLabel')}
         placeholder={t('forum.compose.tagsPlaceholder')}
         value={text}
@@ -76,7 +79,7 @@ const TagField = ({ form, cityId, readOnly }) => {
         enterKeyHint="done"
         autoCapitalize="none"
       />
-      {tags.length < MAX_TAG_COUNT && suggestions.length > 0 && (
+      {canAddTag && suggestions.length > 0 && (
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}
