@@ -24,8 +24,12 @@ export const HIDE_SCOPES = ['none', 'target', 'all'];
 
 export const decisionReasonSchema = z.enum([...REPORT_REASONS, 'previous_suspension']);
 
+/** `reasons` is a queue item's list, which starts with the reporters' most frequent reason. */
+export const getDefaultReason = ({ reasons, scamPhrases }) =>
+  reasons[0]?.reason ?? (scamPhrases.length > 0 ? 'scam' : 'other');
+
 /**
- * The author reads `reason` and `note`. `reason` defaults to the reporters' most frequent one.
+ * The author reads `reason` and `note`. Without a `reason`, `getDefaultReason` applies.
  * `hideScope` applies to `suspend`, and `shouldRestoreContent` to `unsuspend`.
  */
 export const actionFormSchema = z.object({

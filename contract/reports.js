@@ -20,7 +20,7 @@ export const reportFormSchema = z.object({
 
 export const createReportSchema = targetSchema.extend(reportFormSchema.shape);
 
-/** `isTargetHidden` is true when this report was the one that hid the target. */
+/** `isTargetHidden` tells the reporter's app to drop the target from its screens. */
 export const reportSchema = targetSchema
   .extend({
     id: idSchema,

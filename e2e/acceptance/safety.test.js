@@ -1,5 +1,5 @@
 import { requireSuccess } from '@guzhi/dev/apiClient.js';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
 
 import { createUser } from '../support/backend.js';
 import { launchApp, openTab, pressButton } from './support/app.js';
@@ -69,6 +69,8 @@ test('check 10: a post with three reporters leaves the feed and enters the Moder
   await launchApp({ user: await createUser({ cityId, role: 'moderator' }) });
   await pressButton('Account');
   await pressButton(/Moderation Queue/);
-  expect(await screen.findByText('Reported post')).toBeOnTheScreen();
-  expect(screen.getByText('Scam or fraud × 3')).toBeOnTheScreen();
+  // The queue spans all cities, so it also has the item of the other platform's run.
+  const queueItem = within(await screen.findByTestId(`queue-item-${post.id}`));
+  expect(queueItem.getByText('Reported post')).toBeOnTheScreen();
+  expect(queueItem.getByText('Scam or fraud × 3')).toBeOnTheScreen();
 });

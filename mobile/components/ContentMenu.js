@@ -5,7 +5,7 @@ import { useSafetyActions } from '../hooks/useSafetyActions';
 import MenuButton from './MenuButton';
 
 /**
- * The menu of any content. `target` is `{type, id, authorId, authorName, status}`. `actions` are
+ * The menu of any content. `target` is `{type, id, authorId, authorName}`. `actions` are
  * for every viewer and `ownActions` for the author, both in ActionSheet's shape.
  */
 const ContentMenu = ({ target, actions = [], ownActions = [], ...buttonProps }) => {

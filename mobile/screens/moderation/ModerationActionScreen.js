@@ -1,5 +1,5 @@
 import { MAX_LENGTH } from '@guzhi/contract/limits';
-import { actionFormSchema } from '@guzhi/contract/moderation';
+import { actionFormSchema, getDefaultReason } from '@guzhi/contract/moderation';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -12,7 +12,7 @@ import Notice from '../../components/Notice';
 import UnsavedChangesGuard from '../../components/UnsavedChangesGuard';
 import { spacing } from '../../constants/theme';
 import { useNoteForm } from '../safety/hooks/useNoteForm';
-import { ACTION_STYLES, getDefaultReason } from './actions';
+import { ACTION_STYLES } from './actions';
 import ActionOptions from './components/ActionOptions';
 import { useActionMutationOptions } from './hooks/useActionMutationOptions';
 

@@ -11,6 +11,3 @@ export const ACTION_STYLES = {
 /** Dismissing the reports of an auto-hidden target restores it, so one button serves for both. */
 export const listOfferedActions = ({ allowedActions, hiddenBy }) =>
   allowedActions.filter((action) => action !== 'restore' || hiddenBy === 'moderator');
-
-export const getDefaultReason = ({ reasons, scamPhrases }) =>
-  reasons[0]?.reason ?? (scamPhrases.length > 0 ? 'scam' : 'other');

@@ -2,10 +2,10 @@ import { createFakeServer } from '@guzhi/dev/fakeServer/createFakeServer';
 import { buildPost } from '@guzhi/dev/fakeServer/factories';
 import { buildImage } from '@guzhi/dev/fakeServer/mediaFactories';
 import { buildLoggedAction, buildQueueItem } from '@guzhi/dev/fakeServer/safetyFactories';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { renderScreen } from '../../test/renderApp';
-import { pressButton, typeText } from '../../test/sessionSteps';
+import { fillField, pressButton } from '../../test/sessionSteps';
 
 const createModeratorServer = (records) =>
   createFakeServer({ user: { role: 'moderator' }, records });
@@ -42,8 +42,8 @@ test("suspends with the reporters' reason, a note and all content hidden", async
   const server = await openQueue(buildQueueItem());
   await pressButton('Suspend');
 
-  fireEvent.press(await screen.findByRole('radio', { name: 'All their content' }));
-  await typeText('Note to the author', 'Test note');
+  await fireEventAsync.press(await screen.findByRole('radio', { name: 'All their content' }));
+  await fillField('Note to the author', 'Test note');
   await pressButton('Suspend account');
 
   await screen.findByText('All caught up');
@@ -69,7 +69,7 @@ test('reverses a hide from the log', async () => {
   const server = await openQueue(item, {
     moderationLog: [buildLoggedAction({ targetId: item.targetId })],
   });
-  fireEvent.press(await screen.findByRole('tab', { name: 'Log' }));
+  await fireEventAsync.press(await screen.findByRole('tab', { name: 'Log' }));
   await pressButton(/Other Moderator/);
 
   await pressButton('Restore');

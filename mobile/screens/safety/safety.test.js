@@ -1,13 +1,13 @@
 import { createFakeServer } from '@guzhi/dev/fakeServer/createFakeServer';
 import { buildPost } from '@guzhi/dev/fakeServer/factories';
 import { buildBlock, buildLoggedAction } from '@guzhi/dev/fakeServer/safetyFactories';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import ContentMenu from '../../components/ContentMenu';
 import { navigationRef } from '../../navigation/navigationRef';
 import { readDeviceStorage, waitUntilStored } from '../../test/deviceStorage';
 import { renderScreen, renderWithProviders } from '../../test/renderApp';
-import { pressButton, typeText } from '../../test/sessionSteps';
+import { fillField, pressButton } from '../../test/sessionSteps';
 
 const getRouteNames = () => navigationRef.getRootState().routes.map((route) => route.name);
 
@@ -51,7 +51,7 @@ describe('Report', () => {
     return fixture;
   };
 
-  const selectReason = async () => fireEvent.press(await screen.findByText('Harassment'));
+  const selectReason = async () => fireEventAsync.press(await screen.findByText('Harassment'));
 
   test('requires a reason', async () => {
     await openReport();
@@ -64,7 +64,7 @@ describe('Report', () => {
   test('keeps the reason and note for a retry after a failure', async () => {
     const { server, post } = await openReport();
     await selectReason();
-    await typeText('Anything to add', 'Test note');
+    await fillField('Anything to add', 'Test note');
     server.failNext('POST /reports', 'timeout');
     await pressButton('Send report');
     await screen.findByText('That took too long. Please try again.');
@@ -77,10 +77,20 @@ describe('Report', () => {
     ]);
   });
 
+  test('states the delay after a 429', async () => {
+    const { server } = await openReport();
+    await selectReason();
+    server.failNext('POST /reports', 'rate_limited');
+
+    await pressButton('Send report');
+
+    expect(await screen.findByText(/Try again in 30 seconds/)).toBeOnTheScreen();
+  });
+
   test('also blocks the author when the switch is on', async () => {
     const { server, post } = await openReport();
     await selectReason();
-    fireEvent(screen.getByLabelText('Also block this member'), 'valueChange', true);
+    await fireEventAsync(screen.getByLabelText('Also block this member'), 'valueChange', true);
 
     await pressButton('Send report');
 
@@ -158,7 +168,7 @@ describe('decisions', () => {
 
     await pressButton('Appeal');
     await pressButton('Appeal this decision');
-    await typeText('Why is this a mistake?', 'Test appeal');
+    await fillField('Why is this a mistake?', 'Test appeal');
     await pressButton('Send appeal');
 
     expect(await screen.findByText('Appeal under review')).toBeOnTheScreen();

@@ -1,7 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
 import { createTestBlock } from '../factories.js';
-import { createTestContactRequest } from '../peopleFactories.js';
 import { startTestServer } from '../testServer.js';
 import { AUTHOR_MARKER, createCommunity } from './community.js';
 import { callRoute, getRouteNames, listDocumentedRoutes } from './documentedRoutes.js';
@@ -59,12 +58,6 @@ const READS_THAT_IGNORE_BLOCKS = [
   'GET /moderation/targets/{targetType}/{targetId}',
 ];
 
-const createCommunityWithContact = async () => {
-  const community = await createCommunity(server);
-  await createTestContactRequest(community.author, community.viewer);
-  return community;
-};
-
 const readAsViewer = async (community, name) =>
   JSON.stringify((await callRoute(community.viewer.api, name, READS[name](community))).body);
 
@@ -77,7 +70,7 @@ it('classifies every read route', () => {
 });
 
 describe('without a block', async () => {
-  const community = await createCommunityWithContact();
+  const community = await createCommunity(server);
 
   it.each(Object.keys(READS))("%s returns the author's text", async (name) => {
     expect(await readAsViewer(community, name)).toContain(AUTHOR_MARKER);
@@ -88,7 +81,7 @@ describe.each([
   ['viewer', 'author'],
   ['author', 'viewer'],
 ])('when the %s blocks the %s', async (blocker, blockedUser) => {
-  const community = await createCommunityWithContact();
+  const community = await createCommunity(server);
   await createTestBlock(server, community[blocker], community[blockedUser]);
 
   it.each(Object.keys(READS))("%s omits the author's text", async (name) => {

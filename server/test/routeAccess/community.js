@@ -2,13 +2,17 @@ import { requireSuccess } from '@guzhi/dev/apiClient.js';
 
 import { createTestEvent, createTestRsvp } from '../eventFactories.js';
 import { createTestPost, createTestReply } from '../factories.js';
-import { createTestMembers, updateTestProfile } from '../peopleFactories.js';
+import {
+  createTestContactRequest,
+  createTestMembers,
+  updateTestProfile,
+} from '../peopleFactories.js';
 import { createTestPlace, createTestReview } from '../placeFactories.js';
 
 /** Appears in the author's profile and in everything that the author wrote. */
 export const AUTHOR_MARKER = 'authormarker';
 
-/** A city where `author` has made one of everything, and has joined in on `neighbor`'s content. */
+/** A city where `author` has one resource of each type, and a reply and an RSVP on `neighbor`'s. */
 export const createCommunity = async (server) => {
   const [viewer, author, neighbor] = await createTestMembers(server, 3);
   const text = AUTHOR_MARKER;
@@ -27,6 +31,7 @@ export const createCommunity = async (server) => {
   const post = await createTestPost(author, { body: text, tags: [text] });
   const reply = await createTestReply(author, neighborPost, { body: text });
   await requireSuccess(viewer.api.put(`/me/saved/post/${post.id}`));
+  const contact = await createTestContactRequest(author, viewer);
 
   const { cityId } = viewer;
   return {
@@ -40,5 +45,6 @@ export const createCommunity = async (server) => {
     reply,
     place,
     event,
+    contact,
   };
 };

@@ -6,7 +6,7 @@ import { startTestServer } from '../testServer.js';
 import { callRoute, getRouteNames, listDocumentedRoutes } from './documentedRoutes.js';
 
 const server = await startTestServer();
-const routes = await listDocumentedRoutes(server);
+const sessionRoutes = (await listDocumentedRoutes(server)).filter((route) => !route.isPublic);
 const { id: cityId } = await createTestCity(server);
 
 const STAFF_ROUTES = {
@@ -21,13 +21,12 @@ const STAFF_ROUTES = {
   'POST /moderation/actions': 'moderator',
 };
 
-it.each(getRouteNames(routes))('%s admits only the expected roles', async (name) => {
-  const admittedRoles = [];
+it.each(getRouteNames(sessionRoutes))('%s admits only the expected roles', async (name) => {
+  // Each route gets new users, because some routes end the session.
+  const users = await Promise.all(ROLES.map((role) => createTestUser(server, { cityId, role })));
 
-  for (const role of ROLES) {
-    const user = await createTestUser(server, { cityId, role });
-    if ((await callRoute(user.api, name)).status !== 403) admittedRoles.push(role);
-  }
+  const responses = await Promise.all(users.map((user) => callRoute(user.api, name)));
 
+  const admittedRoles = ROLES.filter((_, index) => responses[index].status !== 403);
   expect(admittedRoles).toEqual(name in STAFF_ROUTES ? [STAFF_ROUTES[name]] : ROLES);
 });

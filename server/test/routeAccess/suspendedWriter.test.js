@@ -1,11 +1,12 @@
 import { expect, it } from 'vitest';
 
-import { createTestUser } from '../factories.js';
+import { createTestCity, createTestUser } from '../factories.js';
 import { startTestServer } from '../testServer.js';
 import { callRoute, getRouteNames, listDocumentedRoutes } from './documentedRoutes.js';
 
 const server = await startTestServer();
 const routes = await listDocumentedRoutes(server);
+const { id: cityId } = await createTestCity(server);
 
 const WRITES_ALLOWED_WHILE_SUSPENDED = [
   'DELETE /auth/session',
@@ -23,7 +24,7 @@ const isRefused = ({ name, isWrite, isPublic }) =>
   isWrite && !isPublic && !WRITES_ALLOWED_WHILE_SUSPENDED.includes(name);
 
 const callAsSuspendedUser = async (name) =>
-  callRoute((await createTestUser(server, { status: 'suspended' })).api, name);
+  callRoute((await createTestUser(server, { cityId, status: 'suspended' })).api, name);
 
 it.each(getRouteNames(routes.filter(isRefused)))('%s refuses a suspended user', async (name) => {
   const { status, body } = await callAsSuspendedUser(name);

@@ -23,7 +23,7 @@ const QueueItemCard = ({ item }) => {
   const canOpenLink = link.id !== targetId || (content !== null && hiddenBy === null);
 
   return (
-    <Card style={styles.card}>
+    <Card testID={`queue-item-${targetId}`} style={styles.card}>
       <View style={styles.heading}>
         <AppText role="heading" variant="subheading">
           {t(`safety.targetTypes.${targetType}`)}

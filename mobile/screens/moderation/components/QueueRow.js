@@ -5,7 +5,7 @@ import Badge from '../../../components/Badge';
 import ListRow from '../../../components/ListRow';
 import { useQueue } from '../hooks/useModeration';
 
-/** The way into the queue, on a moderator's own profile. */
+/** The link to the queue, on a moderator's own profile. */
 const QueueRow = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();

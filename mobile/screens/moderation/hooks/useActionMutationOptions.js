@@ -5,7 +5,7 @@ import { createAction } from '../../../services/moderationApi';
 import { refreshAllQueries } from '../../../services/safetyCache';
 import { showToast } from '../../../utils/toast';
 
-// Losing to another moderator ends the task as well, so it is an outcome and not an error.
+// After `already_resolved` the form must close and the item reload, as after a success.
 const sendAction = async ({ targetType, targetId, version }, fields) => {
   try {
     await createAction({ targetType, targetId, version, ...fields });

@@ -4,7 +4,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useSocketEvent } from '../../../hooks/useSocketEvent';
 import { refreshAllQueries } from '../../../services/safetyCache';
 
-// A moderator's notice of an auto-hide is excluded: the queue must not move under their finger.
+// `content_auto_hidden` is excluded, because a reload could reorder the queue during a tap.
 const isAboutViewer = (type) =>
   NOTIFICATION_KIND_BY_TYPE[type] === 'moderation' && type !== 'content_auto_hidden';
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import { colors, spacing } from '../../../constants/theme';
 
-/** Someone's words under a caption, beside a bar in `color`. */
+/** Quoted text under a caption, beside a bar in `color`. */
 const Quote = ({ caption, color = 'control', children }) => (
   <View style={[styles.quote, { borderLeftColor: colors[color] }]}>
     <AppText variant="caption" color="textSecondary">

@@ -5,29 +5,46 @@ import { moderationActions, suspendedIdentities } from '../../db/tables/moderati
 import { users } from '../../db/tables/users.js';
 import { computeHmac } from './secrets.js';
 
+const GMAIL_DOMAINS = ['gmail.com', 'googlemail.com'];
+
+// Mail providers ignore a `+` suffix, and Gmail also ignores dots.
+const canonicalizeEmail = (email) => {
+  const [localPart, domain] = email.split('@');
+  const [mailbox] = localPart.split('+');
+  if (GMAIL_DOMAINS.includes(domain)) return `${mailbox.replaceAll('.', '')}@gmail.com`;
+  return `${mailbox}@${domain}`;
+};
+
 const computeIdentityHmacs = (config, email, providerIdentities) => {
   const authIds = providerIdentities.map(({ provider, subject }) => `${provider}:${subject}`);
-  if (email) authIds.push(`email:${email}`);
+  if (email) authIds.push(`email:${canonicalizeEmail(email)}`);
   return authIds.map((authId) => computeHmac(config, authId));
 };
 
-/** Call it when a suspended account is deleted, before its `identities` rows are. */
-export const retainSuspendedIdentities = async ({ db, config }, user) => {
+const listUserHmacs = async ({ db, config }, user) => {
   const providerIdentities = await db
     .select()
     .from(identities)
     .where(eq(identities.userId, user.id));
-  const hmacs = computeIdentityHmacs(config, user.email, providerIdentities);
-  await db
+  return computeIdentityHmacs(config, user.email, providerIdentities);
+};
+
+/** Call it when a suspended account is deleted, before its `identities` rows are. */
+export const retainSuspendedIdentities = async (tx, user) => {
+  const hmacs = await listUserHmacs(tx, user);
+  await tx.db
     .insert(suspendedIdentities)
     .values(hmacs.map((hmac) => ({ hmac })))
     .onConflictDoNothing();
 };
 
-/**
- * Moves a deleted account's suspension to the new account that signs in with its e-mail address or
- * provider id. The HMACs are consumed, so that a moderator can lift the suspension permanently.
- */
+/** Call it when a suspension is lifted, so that the user's next account starts active. */
+export const releaseSuspendedIdentities = async (tx, user) => {
+  const hmacs = await listUserHmacs(tx, user);
+  await tx.db.delete(suspendedIdentities).where(inArray(suspendedIdentities.hmac, hmacs));
+};
+
+/** Suspends a new account that has the mailbox or a provider id of a deleted, suspended one. */
 export const inheritSuspension = async (
   { db, config, clock },
   userId,
@@ -35,11 +52,8 @@ export const inheritSuspension = async (
   providerIdentities = [],
 ) => {
   const hmacs = computeIdentityHmacs(config, email, providerIdentities);
-  const matches = await db
-    .delete(suspendedIdentities)
-    .where(inArray(suspendedIdentities.hmac, hmacs))
-    .returning();
-  if (matches.length === 0) return;
+  const matchCount = await db.$count(suspendedIdentities, inArray(suspendedIdentities.hmac, hmacs));
+  if (matchCount === 0) return;
 
   const isNewAccount = and(eq(users.id, userId), eq(users.status, 'active'), isNull(users.cityId));
   const { rowCount } = await db.update(users).set({ status: 'suspended' }).where(isNewAccount);

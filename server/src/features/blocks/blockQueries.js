@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, or, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, sql } from 'drizzle-orm';
 
 import { definePageQuery } from '../../db/pagination.js';
 import { blocks } from '../../db/tables/blocks.js';
@@ -33,8 +33,8 @@ export const insertBlock = (db, values) => db.insert(blocks).values(values).onCo
 export const deleteBlock = (db, blockerId, blockedId) =>
   db.delete(blocks).where(and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId)));
 
-export const deleteUserBlocks = (db, userId) =>
-  db.delete(blocks).where(or(eq(blocks.blockerId, userId), eq(blocks.blockedId, userId)));
+export const deleteOwnBlocks = (db, userId) =>
+  db.delete(blocks).where(eq(blocks.blockerId, userId));
 
 export const lockScheduledEvents = (db, hostIds, now) =>
   db

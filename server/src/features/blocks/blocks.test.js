@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+
 import { requireSuccess } from '@guzhi/dev/apiClient.js';
 import { describe, expect, it } from 'vitest';
 

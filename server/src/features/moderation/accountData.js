@@ -7,7 +7,7 @@ import {
   reports,
 } from '../../db/tables/moderation.js';
 import { retainSuspendedIdentities } from '../auth/suspendedIdentities.js';
-import { deleteUserBlocks, selectOwnBlocks } from '../blocks/blockQueries.js';
+import { deleteOwnBlocks, selectOwnBlocks } from '../blocks/blockQueries.js';
 import { selectAllDecisions } from './actionQueries.js';
 import { pickActionFields } from './actionViews.js';
 import { resolveReports } from './caseService.js';
@@ -55,7 +55,8 @@ const anonymizeFiledReports = (db, userId) =>
  */
 export const eraseSafetyData = async (tx, user) => {
   if (user.status === 'suspended') await retainSuspendedIdentities(tx, user);
-  await deleteUserBlocks(tx.db, user.id);
+  // Other members' blocks stay, because the user's content can outlive the account.
+  await deleteOwnBlocks(tx.db, user.id);
   await resolveReports(tx, user.id, 'dismissed');
   await eraseAuthorRecord(tx.db, user.id);
   await anonymizeFiledReports(tx.db, user.id);

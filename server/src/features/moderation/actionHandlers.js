@@ -1,3 +1,6 @@
+import { getDefaultReason } from '@guzhi/contract/moderation';
+
+import { releaseSuspendedIdentities } from '../auth/suspendedIdentities.js';
 import { updateUser } from '../users/userQueries.js';
 import { findActiveSuspension } from './actionQueries.js';
 import { acceptOpenAppeal, rejectOpenAppeals } from './appealQueries.js';
@@ -23,9 +26,8 @@ const notifyAuthor = (tx, type, loggedAction) =>
   notifyOfAction(tx, [loggedAction.authorId], type, loggedAction);
 
 const chooseReason = async (db, { target, moderationCase, input }) => {
-  const [mostFrequent] = countReasons(await selectOpenReports(db, [target.id]));
-  const unreportedReason = moderationCase.scamPhrases.length > 0 ? 'scam' : 'other';
-  return input.reason ?? mostFrequent?.reason ?? unreportedReason;
+  const reasons = countReasons(await selectOpenReports(db, [target.id]));
+  return input.reason ?? getDefaultReason({ reasons, scamPhrases: moderationCase.scamPhrases });
 };
 
 const approveContent = async (tx, request, { shouldUnhide }) => {
@@ -97,6 +99,7 @@ const unsuspendAuthor = async (tx, request) => {
   );
   const loggedAction = await logModeratorAction(tx, request, { includesAllContent });
   await updateUser(tx.db, authorId, { status: 'active' });
+  await releaseSuspendedIdentities(tx, request.author);
   // An operator can also suspend an account in the database, which logs nothing.
   if (suspension) await acceptOpenAppeal(tx.db, { targetId: authorId, actionId: suspension.id });
   await notifyAuthor(tx, 'account_unsuspended', loggedAction);

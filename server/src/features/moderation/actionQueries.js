@@ -1,5 +1,5 @@
 import { DECISION_ACTIONS } from '@guzhi/contract/moderation';
-import { and, desc, eq, getTableColumns, gt, inArray, ne, or, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, ne, or, sql } from 'drizzle-orm';
 
 import { definePageQuery } from '../../db/pagination.js';
 import { appeals, moderationActions, moderationCases } from '../../db/tables/moderation.js';
@@ -16,18 +16,20 @@ export const selectLogPage = definePageQuery({
   buildQuery: (db, cursorFilter) => db.select().from(moderationActions).where(cursorFilter),
 });
 
-export const selectOtherModeratorsActions = (db, { target, moderatorId, createdAfter }) =>
-  db
-    .select({ action: moderationActions.action })
+export const findLatestAction = async (db, target) => {
+  const [action] = await db
+    .select()
     .from(moderationActions)
     .where(
       and(
         eq(moderationActions.authorId, target.authorId),
-        gt(moderationActions.createdAt, createdAfter),
         eq(moderationActions.targetId, target.id),
-        ne(moderationActions.moderatorId, moderatorId),
       ),
-    );
+    )
+    .orderBy(desc(moderationActions.createdAt))
+    .limit(1);
+  return action;
+};
 
 const selectDecisions = (db, authorId, filter) =>
   db

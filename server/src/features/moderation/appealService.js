@@ -14,8 +14,9 @@ const getDecision = async (db, viewer, decisionId) => {
 
 const requireAppealable = ({ id, appealState, canAppeal }) => {
   if (appealState) throw new ApiError('already_appealed', `decision ${id} already has an appeal`);
-  if (!canAppeal)
+  if (!canAppeal) {
     throw new ApiError('already_resolved', `decision ${id} must be an active hide or suspension`);
+  }
 };
 
 export const createAppeal = (context, viewer, { decisionId, text }) =>

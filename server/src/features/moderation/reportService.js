@@ -59,6 +59,7 @@ export const createReport = async (context, viewer, input) => {
     const { target, moderationCase } = await lockCase(tx, input);
     if (target.authorId === viewer.id) throw createInputError({ targetId: { code: 'invalid' } });
 
+    const wasHidden = moderationCase.hiddenBy !== null;
     const earlierReports = await selectEarlierReports(tx.db, viewer.id, target.id);
     const openReport = earlierReports.find((report) => report.state === 'open');
     const countsTowardHiding = earlierReports.every(
@@ -67,7 +68,7 @@ export const createReport = async (context, viewer, input) => {
     // After an edit, a report that counts replaces the reporter's open one that did not.
     const isReplacement = countsTowardHiding && openReport?.countsTowardHiding === false;
     if (openReport && !isReplacement) {
-      return { ...(await findReport(tx.db, openReport.id)), isTargetHidden: false };
+      return { ...(await findReport(tx.db, openReport.id)), isTargetHidden: wasHidden };
     }
     if (!canReport || target.isDeleted) throw createNotFoundError(target.type, target.id);
 
@@ -78,7 +79,7 @@ export const createReport = async (context, viewer, input) => {
       reporterId: viewer.id,
       countsTowardHiding,
     });
-    const isTargetHidden = !moderationCase.hiddenBy && (await hideIfThresholdReached(tx, target));
+    const isTargetHidden = wasHidden || (await hideIfThresholdReached(tx, target));
     return { ...(await findReport(tx.db, reportId)), isTargetHidden };
   });
 };

@@ -10,6 +10,7 @@ import {
   createTestUser,
   createTestUsers,
 } from '../../../test/factories.js';
+import { listAllItems } from '../../../test/lists.js';
 import {
   applyTestAction,
   createReportFixture,
@@ -75,13 +76,25 @@ describe('POST /reports', () => {
     ]);
   });
 
+  it('returns the same body for a repeat of the report that hid the target', async () => {
+    const { viewer, reporters, target } = await createPostFixture();
+    await createTestReports(reporters.slice(0, 2), target);
+    const report = await requireSuccess(sendReport(viewer, target));
+
+    expect(report.isTargetHidden).toBe(true);
+    expect((await sendReport(viewer, target)).body).toEqual(report);
+  });
+
   it('hides and notifies once for 12 simultaneous reporters', async () => {
     const { target } = await createPostFixture();
     const reporters = await createTestUsers(server, 12);
 
-    const responses = await Promise.all(reporters.map((reporter) => sendReport(reporter, target)));
+    await Promise.all(reporters.map((reporter) => sendReport(reporter, target)));
 
-    expect(responses.filter(({ body }) => body.isTargetHidden)).toHaveLength(1);
+    const logEntries = await listAllItems(moderator, '/moderation/log');
+    expect(logEntries.filter(({ targetId }) => targetId === target.id)).toMatchObject([
+      { action: 'auto_hide' },
+    ]);
     expect(await listTargetNotifications(moderator, target)).toMatchObject([
       { type: 'content_auto_hidden' },
     ]);
