@@ -57,8 +57,9 @@ export default [
     response: articleSchema,
     handle: ({ params, body, records }) => {
       const article = findRecord(records.articles, params.id);
-      if (body.version < article.version)
+      if (body.version < article.version) {
         throw new FakeApiError('edit_conflict', { details: { article: { ...article } } });
+      }
       return applyChanges(records, article, body);
     },
   },

@@ -2,11 +2,12 @@ import { buildArticle, buildDraft } from '@guzhi/dev/fakeServer/articleFactories
 import { createFakeServer } from '@guzhi/dev/fakeServer/createFakeServer';
 import { buildPickedImage } from '@guzhi/dev/fakeServer/mediaFactories';
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
 
 import i18n from '../../locales/i18n';
 import { waitUntilStored } from '../../test/deviceStorage';
 import { renderScreen } from '../../test/renderApp';
-import { pressButton, typeText } from '../../test/sessionSteps';
+import { fillField, pressButton } from '../../test/sessionSteps';
 
 /** `article` is the fake server's own record, so a test reads saves from it. */
 const openEditor = async (article) => {
@@ -32,10 +33,10 @@ const confirmMenuAction = async (name, question) => {
 describe('autosave', () => {
   test('creates one draft and then updates it', async () => {
     const { server } = await openEditor();
-    await typeText('English title', 'Title');
+    await fillField('English title', 'Title');
     await screen.findByText('Draft saved');
 
-    await typeText('English text', 'Text');
+    await fillField('English text', 'Text');
     await pressButton('Back');
 
     await waitFor(() =>
@@ -49,7 +50,7 @@ describe('autosave', () => {
     const draft = buildDraft();
     const { server, adapters, unmount } = await openEditor(draft);
     act(() => adapters.network.setOnline(false));
-    await typeText('English text', 'Offline text');
+    await fillField('English text', 'Offline text');
     await waitUntilStored('Offline text');
     unmount();
 
@@ -63,8 +64,9 @@ describe('autosave', () => {
     const server = createFakeServer({ user: { role: 'editor' }, records: { articles: [draft] } });
     let resumeSave;
     const axiosAdapter = async (config) => {
-      if (config.method === 'patch' && !resumeSave)
+      if (config.method === 'patch' && !resumeSave) {
         await new Promise((resolve) => (resumeSave = resolve));
+      }
       return server.transport.axiosAdapter(config);
     };
     const options = {
@@ -73,9 +75,9 @@ describe('autosave', () => {
       adapters: { transport: { ...server.transport, axiosAdapter } },
     };
     const { adapters, unmount } = await renderScreen('ArticleEditor', options);
-    await typeText('English text', 'First text');
+    await fillField('English text', 'First text');
     await waitFor(() => expect(resumeSave).toBeDefined());
-    await typeText('English text', 'Second text');
+    await fillField('English text', 'Second text');
     act(() => adapters.network.setOnline(false));
     await pressButton('Back');
     resumeSave();
@@ -90,7 +92,7 @@ describe('autosave', () => {
   test('keeps edits of a published article on the device only', async () => {
     const { server } = await openEditor(buildArticle());
 
-    await typeText('English text', 'Half-typed');
+    await fillField('English text', 'Half-typed');
     await pressButton('Back');
 
     await waitUntilStored('Half-typed');
@@ -102,7 +104,7 @@ describe('autosave', () => {
     await openEditor(draft);
     saveAsOtherEditor(draft, { status: 'published', publishedAt: draft.updatedAt });
 
-    await typeText('English text', 'Half-typed');
+    await fillField('English text', 'Half-typed');
 
     expect(await screen.findByText('Changes not published')).toBeOnTheScreen();
     expect(draft.bodyEn).toBe('Buy snow boots.');
@@ -115,7 +117,7 @@ describe('a newer version on the server', () => {
     await openEditor(draft);
     saveAsOtherEditor(draft, { bodyZh: '对方的正文', cover: null });
 
-    await typeText('English text', 'Local text');
+    await fillField('English text', 'Local text');
 
     await waitFor(() =>
       expect(draft).toMatchObject({ bodyEn: 'Local text', bodyZh: '对方的正文', cover: null }),
@@ -130,7 +132,7 @@ describe('a newer version on the server', () => {
     const article = buildArticle();
     await openEditor(article);
     saveAsOtherEditor(article, { bodyEn: 'Remote text' });
-    await typeText('English text', 'Local text');
+    await fillField('English text', 'Local text');
     await pressButton('Publish changes');
 
     await fireEventAsync.press(await screen.findByRole('radio', { name }));
@@ -144,11 +146,11 @@ describe('a newer version on the server', () => {
     const article = buildArticle();
     const { server } = await openEditor(article);
     server.failNext(`PATCH /articles/${article.id}`, 'lost_response');
-    await typeText('English text', 'First text');
+    await fillField('English text', 'First text');
     await pressButton('Publish changes');
     await screen.findByText(i18n.t('errors.codes.timeout'));
 
-    await typeText('English text', 'Second text');
+    await fillField('English text', 'Second text');
     await pressButton('Publish changes');
 
     expect(await screen.findByText(/A newer save was merged/)).toBeOnTheScreen();
@@ -165,6 +167,30 @@ describe('actions', () => {
     expect(await screen.findByLabelText('Chinese text')).toBeOnTheScreen();
     expect(screen.getByText('This is required.')).toBeOnTheScreen();
     expect(screen.getByText('Add a cover before publishing.')).toBeOnTheScreen();
+  });
+
+  test("shows the server's error for the body in the other language", async () => {
+    const article = buildArticle();
+    const server = createFakeServer({ user: { role: 'editor' }, records: { articles: [article] } });
+    const fields = { bodyZh: { code: 'image_unavailable', position: 2 } };
+    const response = {
+      status: 400,
+      headers: {},
+      data: { error: { code: 'invalid_input', fields } },
+    };
+    const axiosAdapter = async (config) => {
+      if (config.method !== 'patch') return server.transport.axiosAdapter(config);
+      throw new AxiosError('Bad Request', AxiosError.ERR_BAD_REQUEST, config, null, response);
+    };
+    await renderScreen('ArticleEditor', {
+      server,
+      params: { id: article.id },
+      adapters: { transport: { ...server.transport, axiosAdapter } },
+    });
+
+    await pressButton('Publish changes');
+
+    expect(await screen.findByText(/^Image 2 in this text/)).toBeOnTheScreen();
   });
 
   test('previews an inserted image', async () => {
@@ -197,7 +223,7 @@ describe('actions', () => {
 
   test('restores the published text when changes are discarded', async () => {
     await openEditor(buildArticle());
-    await typeText('English text', 'Local text');
+    await fillField('English text', 'Local text');
 
     await confirmMenuAction('Discard changes', 'Discard your changes?');
 

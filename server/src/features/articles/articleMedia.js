@@ -2,7 +2,7 @@ import { MAX_ARTICLE_MEDIA_COUNT, MAX_BODY_IMAGE_COUNT } from '@guzhi/contract/a
 import { findNodes, parseMarkdown } from '@guzhi/contract/markdown';
 
 import { createInputError } from '../../http/ApiError.js';
-import { attachMedia } from '../media/mediaAttachments.js';
+import { attachMedia, lockAvailableMedia } from '../media/mediaAttachments.js';
 import { selectArticleMediaIds } from './articleQueries.js';
 
 export const listImageIds = (nodes) =>
@@ -10,14 +10,26 @@ export const listImageIds = (nodes) =>
     .map((image) => image.mediaId)
     .filter(Boolean);
 
-const readBodyImageIds = (article, fieldName) => {
+const buildTarget = (article) => ({ type: 'article', id: article.id });
+
+/** A draft skips an expired or foreign image, so that its text is still saved. */
+const lockBodyImageIds = async (tx, viewer, article, fieldName) => {
   const imageIds = listImageIds(parseMarkdown(article[fieldName]));
   if (imageIds.length > MAX_BODY_IMAGE_COUNT) {
     throw createInputError({
       [fieldName]: { code: 'too_many_images', limit: MAX_BODY_IMAGE_COUNT },
     });
   }
-  return imageIds;
+
+  const rows = await lockAvailableMedia(tx, viewer, buildTarget(article), imageIds);
+  const isAvailable = (imageId) => rows.some((row) => row.id === imageId);
+  const unavailableIndex = imageIds.findIndex((imageId) => !isAvailable(imageId));
+  if (unavailableIndex !== -1 && article.status === 'published') {
+    throw createInputError({
+      [fieldName]: { code: 'image_unavailable', position: unavailableIndex + 1 },
+    });
+  }
+  return imageIds.filter(isAvailable);
 };
 
 /**
@@ -27,10 +39,10 @@ const readBodyImageIds = (article, fieldName) => {
 export const syncArticleMedia = async (tx, viewer, article) => {
   const mediaIds = new Set([
     ...(article.coverId ? [article.coverId] : []),
-    ...readBodyImageIds(article, 'bodyZh'),
-    ...readBodyImageIds(article, 'bodyEn'),
+    ...(await lockBodyImageIds(tx, viewer, article, 'bodyZh')),
+    ...(await lockBodyImageIds(tx, viewer, article, 'bodyEn')),
     ...(article.status === 'draft' ? await selectArticleMediaIds(tx.db, article.id) : []),
   ]);
-  const target = { type: 'article', id: article.id };
-  await attachMedia(tx, viewer, target, [...mediaIds].slice(0, MAX_ARTICLE_MEDIA_COUNT));
+  const retainedIds = [...mediaIds].slice(0, MAX_ARTICLE_MEDIA_COUNT);
+  await attachMedia(tx, viewer, buildTarget(article), retainedIds);
 };

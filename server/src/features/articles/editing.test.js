@@ -12,6 +12,7 @@ import {
 import { createTestUser } from '../../../test/factories.js';
 import { createTestImage, getFileStatus } from '../../../test/mediaFactories.js';
 import { startTestServer } from '../../../test/testServer.js';
+import { DAY_MS } from '../../time.js';
 
 const server = await startTestServer();
 const editor = await createTestEditor(server);
@@ -51,6 +52,7 @@ describe('POST /articles', () => {
   it.each([
     ['bodyZh', { code: 'too_long', limit: 50_000 }, '字'.repeat(50_001)],
     ['bodyEn', { code: 'too_many_images', limit: 30 }, buildImageMarkdown(randomUUID()).repeat(31)],
+    ['bodyEn', { code: 'markdown_too_complex' }, 'a*'.repeat(25_000)],
     ['cityId', { code: 'invalid' }, randomUUID()],
   ])('refuses %s with %o', async (field, expectedError, value) => {
     const { body } = await editor.api.post('/articles', { [field]: value });
@@ -153,10 +155,20 @@ describe('images', () => {
     expect(body).toMatchObject({ cover: article.cover, images: article.images });
   });
 
-  it("refuses another user's unattached upload in a body", async () => {
-    const { body } = await editor.api.post('/articles', await createImageBody(member));
+  it("saves a draft's text without attaching another user's upload", async () => {
+    const fields = await createImageBody(member);
 
-    expect(body.error.code).toBe('media_not_found');
+    expect(await createTestDraft(editor, fields)).toMatchObject({ ...fields, images: [] });
+  });
+
+  it('refuses to publish an expired image, giving its position in the body', async () => {
+    const article = await createTestArticle(editor, await createImageBody(editor));
+    const { bodyEn: expiredImage } = await createImageBody(editor);
+    server.clock.advanceTime(DAY_MS);
+
+    const { body } = await patchArticle(editor, article, { bodyEn: article.bodyEn + expiredImage });
+
+    expect(body.error.fields).toEqual({ bodyEn: { code: 'image_unavailable', position: 2 } });
   });
 
   it('restores an image that an earlier save of the draft omitted', async () => {

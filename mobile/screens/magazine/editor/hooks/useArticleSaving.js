@@ -49,8 +49,9 @@ export const useArticleSaving = (initialArticle, articleForm) => {
           updateArticle(createdArticle.id, { ...body, version: FIRST_VERSION }),
       });
     } catch (error) {
-      if (!isClientError(error))
+      if (!isClientError(error)) {
         unconfirmedRef.current ??= { ...texts, city, cover: { id: coverId } };
+      }
       throw error;
     }
   };

@@ -18,10 +18,18 @@ export const usePublishing = ({ form, values }, saveMutation, onInvalid) => {
     showToast(t('magazine.editor.published'));
   };
 
+  const revealFirstError = (fieldErrors = {}) => {
+    const [fieldName] = Object.keys(fieldErrors);
+    if (fieldName) onInvalid(fieldName);
+  };
+
   const publishTexts = (texts) => {
     const missingFields = findMissingFields({ ...texts, coverId: values.cover?.id });
     if (missingFields.length === 0) {
-      saveMutation.mutate({ status: 'published' }, { onSuccess: handlePublished });
+      saveMutation.mutate(
+        { status: 'published' },
+        { onSuccess: handlePublished, onError: (error) => revealFirstError(error.fields) },
+      );
       return;
     }
     const fieldErrors = missingFields.map((name) => [name, { code: 'required' }]);
@@ -32,7 +40,7 @@ export const usePublishing = ({ form, values }, saveMutation, onInvalid) => {
   };
 
   return {
-    publish: form.handleSubmit(publishTexts, (errors) => onInvalid(Object.keys(errors)[0])),
+    publish: form.handleSubmit(publishTexts, revealFirstError),
     isPublishing: saveMutation.isPending && saveMutation.variables.status === 'published',
     coverError: isAttempted && !values.cover ? t('magazine.editor.coverRequired') : undefined,
   };
