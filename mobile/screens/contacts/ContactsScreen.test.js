@@ -1,10 +1,10 @@
 import { createFakeServer } from '@guzhi/dev/fakeServer/createFakeServer';
 import { buildContact, buildMember } from '@guzhi/dev/fakeServer/peopleFactories';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import { renderScreen } from '../../test/renderApp';
-import { pressButton, typeText } from '../../test/sessionSteps';
+import { fillField, pressButton } from '../../test/sessionSteps';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
@@ -13,7 +13,7 @@ const openRequestForm = async (records) => {
   const server = createFakeServer({ records: { members: [member], ...records } });
   await renderScreen('Profile', { server, params: { id: member.id } });
   await pressButton('Swap contacts');
-  await typeText('Say hello', 'Hello!');
+  await fillField('Say hello', 'Hello!');
   return server;
 };
 
@@ -26,7 +26,7 @@ const renderContact = (state) =>
 describe('the request form', () => {
   it('returns to a profile that shows the sent request', async () => {
     await openRequestForm();
-    await typeText('Your WeChat ID', 'test_member');
+    await fillField('Your WeChat ID', 'test_member');
 
     await pressButton('Send request');
 
@@ -41,6 +41,17 @@ describe('the request form', () => {
     expect(await screen.findByText('Enter a WeChat ID or a phone number.')).toBeOnTheScreen();
   });
 
+  it('clears the error for missing details when a phone number is typed', async () => {
+    const errorText = 'Enter a WeChat ID or a phone number.';
+    await openRequestForm();
+    await pressButton('Send request');
+    await screen.findByText(errorText);
+
+    await fillField('Your phone number', '416 555 0123');
+
+    await waitFor(() => expect(screen.queryByText(errorText)).toBeNull());
+  });
+
   it('adds the details that the user last gave to the typed note', async () => {
     await openRequestForm({ ownContactDetails: [{ wechatId: 'test_member', phone: null }] });
 
@@ -50,7 +61,7 @@ describe('the request form', () => {
 
   it('keeps the note after a timeout', async () => {
     const server = await openRequestForm();
-    await typeText('Your phone number', '416 555 0123');
+    await fillField('Your phone number', '416 555 0123');
     server.failNext('POST /contacts', 'timeout');
 
     await pressButton('Send request');
@@ -64,7 +75,7 @@ describe('Contacts', () => {
   it("shows the sender's details after accepting", async () => {
     await renderContact('received');
     await pressButton('Accept');
-    await typeText('Your WeChat ID', 'test_member');
+    await fillField('Your WeChat ID', 'test_member');
 
     await pressButton('Accept and swap');
 

@@ -1,7 +1,7 @@
 import { createFakeServer } from '@guzhi/dev/fakeServer/createFakeServer';
 import { NEW_USER_FIELDS, TORONTO } from '@guzhi/dev/fakeServer/factories';
 import { buildMember } from '@guzhi/dev/fakeServer/peopleFactories';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { renderApp, renderScreen } from '../../test/renderApp';
 import { fillRequiredProfile, pressButton } from '../../test/sessionSteps';
@@ -29,7 +29,7 @@ const expectListedNames = (expectedNames) =>
   });
 
 const setVisibility = async (isVisible) =>
-  fireEvent(await screen.findByLabelText('Appear in People'), 'valueChange', isVisible);
+  fireEventAsync(await screen.findByLabelText('Appear in People'), 'valueChange', isVisible);
 
 const getSentPositions = (server) =>
   server.findRequests('PUT /me/location').map((request) => request.body);
@@ -43,7 +43,7 @@ describe('the list', () => {
     await renderPeople();
     await pressButton(filterLabel);
 
-    fireEvent.press(await screen.findByLabelText(optionLabel));
+    await fireEventAsync.press(await screen.findByLabelText(optionLabel));
 
     await expectListedNames([expectedName]);
   });
@@ -51,7 +51,7 @@ describe('the list', () => {
   it('is limited to a tapped cell', async () => {
     await renderPeople();
 
-    fireEvent.press((await screen.findAllByRole('button', { name: '1' }))[1]);
+    await fireEventAsync.press((await screen.findAllByRole('button', { name: '1' }))[1]);
 
     await expectListedNames(['Lawyer']);
   });
@@ -65,7 +65,7 @@ describe('the list', () => {
   it('stays under a notice when the map is unavailable', async () => {
     await renderPeople();
 
-    fireEvent(screen.getByTestId('map'), 'unavailable');
+    await fireEventAsync(screen.getByTestId('map'), 'unavailable');
 
     expect(screen.getByText(/The map can't load/)).toBeOnTheScreen();
     await expectListedNames(['Hiker', 'Lawyer']);

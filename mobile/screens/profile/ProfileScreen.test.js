@@ -2,10 +2,10 @@ import { createFakeServer } from '@guzhi/dev/fakeServer/createFakeServer';
 import { buildPost } from '@guzhi/dev/fakeServer/factories';
 import { buildMember } from '@guzhi/dev/fakeServer/peopleFactories';
 import { buildPlace, buildReview } from '@guzhi/dev/fakeServer/placeFactories';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { renderScreen } from '../../test/renderApp';
-import { pressButton, typeText } from '../../test/sessionSteps';
+import { fillField, pressButton } from '../../test/sessionSteps';
 
 const MEMBER = buildMember({ interests: ['hiking'], industry: 'law', school: 'York University' });
 
@@ -24,7 +24,7 @@ describe('Profile', () => {
     const records = { members: [MEMBER], posts: [buildPost({ author: MEMBER })] };
     await renderScreen('Forum', { server: createFakeServer({ records }) });
 
-    fireEvent.press(await screen.findByRole('link', { name: /Listed Member/ }));
+    await fireEventAsync.press(await screen.findByRole('link', { name: /Listed Member/ }));
 
     expect(await screen.findByText('York University')).toBeOnTheScreen();
   });
@@ -43,7 +43,7 @@ describe('Profile', () => {
     const review = buildReview({ place, author: MEMBER });
     await renderProfile({ members: [MEMBER], places: [place], reviews: [review] });
 
-    fireEvent.press(await screen.findByRole('tab', { name: 'Reviews' }));
+    await fireEventAsync.press(await screen.findByRole('tab', { name: 'Reviews' }));
 
     expect(await screen.findByText(review.text)).toBeOnTheScreen();
   });
@@ -65,7 +65,7 @@ describe('Profile', () => {
 describe('Edit Profile', () => {
   it('returns to the profile with the saved name', async () => {
     await openEditProfile();
-    await typeText('Display name', '小梅');
+    await fillField('Display name', '小梅');
 
     await pressButton('Save');
 
@@ -74,7 +74,7 @@ describe('Edit Profile', () => {
 
   it('fills the school from a suggestion', async () => {
     await openEditProfile();
-    await typeText('School', 'York');
+    await fillField('School', 'York');
 
     await pressButton('York University');
 

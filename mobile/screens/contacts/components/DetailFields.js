@@ -20,6 +20,8 @@ const DetailFields = ({ control, privacyText }) => {
       <FormTextField
         control={control}
         name="phone"
+        // The error for giving neither is under `wechatId`, and a phone number clears it.
+        rules={{ deps: ['wechatId'] }}
         label={t('contacts.form.phone')}
         hint={t('contacts.form.detailsHint')}
         inputMode="tel"
