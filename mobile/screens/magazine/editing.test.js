@@ -30,6 +30,9 @@ const confirmMenuAction = async (name, question) => {
   await fireEventAsync.press(screen.getAllByRole('button', { name }).at(-1));
 };
 
+// `waitFor` advances fake timers, so no test waits for the autosave delay in real time.
+beforeEach(() => jest.useFakeTimers());
+
 describe('autosave', () => {
   test('creates one draft and then updates it', async () => {
     const { server } = await openEditor();
