@@ -35,6 +35,7 @@ test("check 9: a blocked user's posts, replies and profile no longer appear", as
   await pressButton('Block this member');
   await pressButton('Block');
 
+  await waitFor(() => expect(queryEveryScreen(/User B/).length).toBe(0));
   await pressButton(/Post by the viewer/);
   await screen.findByText('No replies yet');
   await pressButton('Back');
