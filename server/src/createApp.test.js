@@ -40,6 +40,15 @@ describe('HTTP conventions', () => {
     expect(requestBody.content['application/json'].schema.required).toEqual(['cityId', 'body']);
     expect(responses[201].content['application/json'].schema.$ref).toMatch(/\/Post$/);
   });
+
+  it('names the content type of every 200 and 201 response in /openapi.json', async () => {
+    const { body } = await server.anonymousApi.get('/openapi.json');
+
+    const operationsWithoutContent = Object.values(body.paths)
+      .flatMap((operationsByMethod) => Object.values(operationsByMethod))
+      .filter(({ responses }) => !responses[204] && !(responses[200] ?? responses[201]).content);
+    expect(operationsWithoutContent.map(({ summary }) => summary)).toEqual([]);
+  });
 });
 
 describe('logs', () => {
