@@ -18,34 +18,25 @@ const PLATFORM_SPECIFIC_TESTS = [
   '<rootDir>/mobile/index.test.js',
 ];
 
-const SETUP_FILES = [
-  'react-native-gesture-handler/jestSetup',
-  '<rootDir>/dev/jest/mockNativeLibraries.js',
-  '<rootDir>/dev/jest/removeBuiltIns.js',
-];
-
+const TEST_SETUP = '<rootDir>/dev/jest/configureTests.js';
 const ACCEPTANCE_SUPPORT = '<rootDir>/e2e/acceptance/support';
 
 const createProject = (displayName, platform, options) => ({
   displayName,
+  // Jest names its cache directory by `id`, so the projects of a platform share transformed files.
+  id: `guzhi-${platform}`,
   preset: path.dirname(mobileRequire.resolve(`jest-expo/${platform}/jest-preset`)),
   roots: ['<rootDir>/mobile', '<rootDir>/dev', '<rootDir>/e2e/acceptance'],
-  transform: {
-    '\\.[jt]sx?$': [
-      'babel-jest',
-      {
-        presets: ['babel-preset-expo'],
-        babelrc: false,
-        configFile: false,
-        caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
-      },
-    ],
-  },
+  transform: { '\\.[jt]sx?$': ['<rootDir>/dev/jest/transformer.js', { platform }] },
   transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
   // Metro also reads this entry. The worklets plugin does not recognize the CommonJS build.
   moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
-  setupFiles: SETUP_FILES,
-  setupFilesAfterEnv: ['<rootDir>/dev/jest/configureTests.js'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/dev/jest/mockNativeLibraries.js',
+    '<rootDir>/dev/jest/removeBuiltIns.js',
+  ],
+  setupFilesAfterEnv: [TEST_SETUP],
   ...options,
 });
 
@@ -53,7 +44,7 @@ const createAcceptanceProject = (platform) =>
   createProject(`acceptance-${platform}`, platform, {
     testMatch: ['<rootDir>/e2e/acceptance/**/*.test.js'],
     testEnvironment: `${ACCEPTANCE_SUPPORT}/NetworkEnvironment.mjs`,
-    setupFiles: [...SETUP_FILES, `${ACCEPTANCE_SUPPORT}/restoreFetch.js`],
+    setupFilesAfterEnv: [TEST_SETUP, `${ACCEPTANCE_SUPPORT}/configureNetwork.js`],
     globalSetup: `${ACCEPTANCE_SUPPORT}/globalSetup.mjs`,
     globalTeardown: `${ACCEPTANCE_SUPPORT}/globalTeardown.mjs`,
   });
@@ -63,6 +54,7 @@ export default {
   testTimeout: 120_000,
   // The default leaves one core unused, which is half of a two-core machine.
   maxWorkers: '100%',
+  testSequencer: '<rootDir>/dev/jest/PlatformSequencer.js',
   projects: [
     createProject('ios', 'ios', {
       testMatch: ['<rootDir>/mobile/**/*.test.js', '<rootDir>/dev/{jest,fakeServer}/**/*.test.js'],

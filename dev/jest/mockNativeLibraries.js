@@ -36,3 +36,6 @@ jest.mock('expo-constants', () => ({
     expoConfig: { version: '1.0.0', scheme: 'guzhi', extra: {} },
   },
 }));
+
+// A sheet registers its scroll view by native handle, which the test renderer does not assign.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));

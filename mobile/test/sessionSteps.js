@@ -1,24 +1,29 @@
 import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
 export const pressButton = async (name) =>
-  fireEventAsync.press(await screen.findByRole('button', { name }));
+  fireEventAsync.press(await screen.findByRole('button', { name, disabled: false }));
 
-export const typeText = async (label, text) =>
+export const openTab = async (name) =>
+  fireEventAsync.press(await screen.findByRole('tab', { name }));
+
+export const fillField = async (label, text) =>
   fireEventAsync.changeText(await screen.findByLabelText(label), text);
 
+export const typeText = fillField;
+
 export const requestCode = async (email) => {
-  await typeText('E-mail', email);
+  await fillField('E-mail', email);
   await pressButton('Send code');
 };
 
 /** Signs in from Welcome. The fake server accepts every code. */
 export const signIn = async () => {
   await requestCode('member@example.com');
-  await typeText('Code', '123456');
+  await fillField('Code', '123456');
 };
 
 export const fillRequiredProfile = async ({ displayName, cityName }) => {
-  await typeText('Display name', displayName);
+  await fillField('Display name', displayName);
   await pressButton('City, Choose your city');
   fireEvent.changeText(await screen.findByPlaceholderText('City name or pinyin'), cityName);
   const [cityRow] = await screen.findAllByRole('button', { name: new RegExp(`^${cityName},`) });

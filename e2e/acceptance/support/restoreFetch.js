@@ -1,1 +1,0 @@
-globalThis.fetch = globalThis.nodeFetch;
