@@ -5,11 +5,10 @@ import { requireSuccess } from '@guzhi/dev/apiClient.js';
 import { createUser } from '../support/backend.js';
 import { createFullEvent } from '../support/events.js';
 import { expect, test } from './support/fixtures.js';
-
-const pressButton = (page, name) => page.getByRole('button', { name }).click();
+import { getButtonContaining, pressButton } from './support/locators.js';
 
 const openSettings = async (page, t) => {
-  await page.getByRole('button', { name: t('home.account'), exact: true }).click();
+  await pressButton(page, t('home.account'));
   await pressButton(page, t('profile.settings'));
 };
 
@@ -21,7 +20,7 @@ const promoteFromWaitlist = async (user) => {
 
 test('shows the inbox', async ({ page, t, openApp, captureScreen }) => {
   await openApp('member');
-  await pressButton(page, t('notifications.title'));
+  await getButtonContaining(page, t('notifications.title')).click();
   await expect(page.getByText(t('notifications.unread')).first()).toBeVisible();
   await captureScreen('notifications');
 });
@@ -29,7 +28,7 @@ test('shows the inbox', async ({ page, t, openApp, captureScreen }) => {
 test('adds a notification to an open, empty inbox', async ({ page, t, openApp, captureScreen }) => {
   const user = await createUser();
   await openApp(user);
-  await pressButton(page, t('notifications.title'));
+  await getButtonContaining(page, t('notifications.title')).click();
   await expect(page.getByText(t('notifications.emptyTitle'))).toBeVisible();
   await captureScreen('notifications-empty');
 
@@ -47,13 +46,13 @@ test('shows the settings screens and a legal page', async ({ page, t, openApp, c
     ['notifications', 'notification-settings'],
     ['deletion', 'delete-account'],
   ]) {
-    await pressButton(page, t(`settings.${key}.title`));
+    await getButtonContaining(page, t(`settings.${key}.title`)).click();
     await expect(page.getByRole('heading', { name: t(`settings.${key}.title`) })).toBeVisible();
     await captureScreen(screenshotName);
     await pressButton(page, t('common.back'));
   }
 
-  await pressButton(page, t('settings.about.title'));
+  await getButtonContaining(page, t('settings.about.title')).click();
   await captureScreen('about');
 
   await page.getByRole('link', { name: t('settings.legalPages.privacy') }).click();
@@ -65,10 +64,10 @@ test('exports, then deletes an account', { tag: '@english-only' }, async ({ page
   const user = await createUser();
   await openApp(user);
   await openSettings(page, t);
-  await pressButton(page, t('settings.deletion.title'));
+  await getButtonContaining(page, t('settings.deletion.title')).click();
 
   const downloadPromise = page.waitForEvent('download');
-  await pressButton(page, t('settings.export'));
+  await getButtonContaining(page, t('settings.export')).click();
   const json = await readFile(await (await downloadPromise).path(), 'utf8');
   expect(JSON.parse(json).profile.id).toBe(user.id);
 

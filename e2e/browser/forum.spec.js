@@ -3,44 +3,43 @@ import { renderIllustration } from '@guzhi/dev/illustrations/renderImages.js';
 
 import { createUser, getApiUrl } from '../support/backend.js';
 import { expect, test } from './support/fixtures.js';
+import { getButton, getButtonContaining, openTab, pressButton } from './support/locators.js';
 
 const DIM_SUM_TITLE = '士嘉堡饮早茶';
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
-const getPostCard = (page, title) => page.getByRole('button', { name: title });
-const openForum = (page, t) => page.getByRole('tab', { name: t('home.tabs.forum') }).click();
+const openForum = (page, t) => openTab(page, t('home.tabs.forum'));
 const selectTag = (page, tag) => page.getByRole('radio', { name: `#${tag}` }).click();
 
 test('shows the feed and Post Detail', async ({ page, t, openApp, captureScreen }) => {
   await openApp();
   await openForum(page, t);
-  await expect(getPostCard(page, DIM_SUM_TITLE)).toBeVisible();
+  await expect(getButtonContaining(page, DIM_SUM_TITLE)).toBeVisible();
   await captureScreen('forum');
 
-  await getPostCard(page, DIM_SUM_TITLE).click();
+  await getButtonContaining(page, DIM_SUM_TITLE).click();
   await expect(page.getByText('Save room for the egg tarts!')).toBeAttached();
   await captureScreen('post-detail');
 
-  await getButton(page, t('common.back')).click();
-  await getPostCard(page, '北约克有说普通话的牙医吗').click();
+  await pressButton(page, t('common.back'));
+  await getButtonContaining(page, '北约克有说普通话的牙医吗').click();
   await expect(page.getByText(t('forum.post.pinnedAnswer'))).toBeVisible();
   await captureScreen('post-resolved');
 
-  await getButton(page, t('forum.replies.replyTo', { name: '北约克老何' })).click();
+  await pressButton(page, t('forum.replies.replyTo', { name: '北约克老何' }));
   await captureScreen('post-replies');
 });
 
 test('shows Compose Post', async ({ page, t, openApp, captureScreen }) => {
   await openApp();
   await openForum(page, t);
-  await getButton(page, t('forum.writePost')).click();
+  await pressButton(page, t('forum.writePost'));
   await page
     .getByLabel(t('forum.compose.bodyLabel'), { exact: true })
     .fill('下雪天就该吃火锅，市中心哪家的锅底够辣？');
   await page.getByRole('textbox', { name: t('forum.compose.tagsLabel') }).fill('美食，火锅，');
 
   const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, t('media.addPhotos')).click();
+  await pressButton(page, t('media.addPhotos'));
   const buffer = await renderIllustration('hotPot', 0);
   await (await fileChooser).setFiles({ name: 'hotPot.jpg', mimeType: 'image/jpeg', buffer });
 
@@ -59,14 +58,14 @@ test("shows an author's menu and Edit Reply", async ({ page, t, openApp, capture
   });
   await requireSuccess(author.api.post(`/posts/${post.id}/replies`, { body: '补充：每天通勤。' }));
   await openApp(author);
-  await getPostCard(page, post.title).click();
-  await expect(getPostCard(page, guide.title)).toBeVisible();
+  await getButtonContaining(page, post.title).click();
+  await expect(getButtonContaining(page, guide.title)).toBeVisible();
 
-  await getButton(page, t('forum.replies.menu', { name: author.displayName })).click();
+  await pressButton(page, t('forum.replies.menu', { name: author.displayName }));
   await expect(getButton(page, t('forum.replies.edit'))).toBeInViewport();
   await captureScreen('reply-menu');
 
-  await getButton(page, t('forum.replies.edit')).click();
+  await pressButton(page, t('forum.replies.edit'));
   await expect(getButton(page, t('common.save'))).toBeVisible();
   await captureScreen('edit-reply');
 });
@@ -79,7 +78,7 @@ test(
     await openForum(page, t);
     await selectTag(page, '摄影');
 
-    await getButton(page, t('media.playVideo')).click();
+    await pressButton(page, t('media.playVideo'));
 
     const getCurrentTime = () => page.locator('video').evaluate((video) => video.currentTime);
     await expect.poll(getCurrentTime).toBeGreaterThan(0.3);
@@ -107,29 +106,28 @@ test(
     await openForum(page, t);
 
     await expect(page.getByRole('alert')).toContainText(t('common.banners.offline'));
-    await expect(getPostCard(page, DIM_SUM_TITLE)).toBeVisible();
+    await expect(getButtonContaining(page, DIM_SUM_TITLE)).toBeVisible();
   },
 );
 
 test(
   'reopens a dismissed menu and deletes the post from it',
   { tag: '@english-only' },
-  async ({ page, t, openApp, captureScreen }) => {
+  async ({ page, t, openApp }) => {
     const author = await createUser();
     await requireSuccess(
       author.api.post('/posts', { cityId: author.cityId, body: 'Desk for sale' }),
     );
     await openApp(author);
     await openForum(page, t);
-    await getPostCard(page, 'Desk for sale').click();
-    await getButton(page, t('common.more')).click();
-    await getButton(page, t('common.cancel')).click();
+    await getButtonContaining(page, 'Desk for sale').click();
+    await pressButton(page, t('common.more'));
+    await pressButton(page, t('common.cancel'));
 
-    await getButton(page, t('common.more')).click();
-    await getButton(page, t('forum.post.delete')).click();
-    await getButton(page, t('common.delete')).click();
+    await pressButton(page, t('common.more'));
+    await pressButton(page, t('forum.post.delete'));
+    await pressButton(page, t('common.delete'));
 
     await expect(getButton(page, t('forum.empty.action'))).toBeVisible();
-    await captureScreen('forum-empty');
   },
 );

@@ -4,22 +4,21 @@ import firstWinter from '@guzhi/dev/sampleContent/articles/firstWinter.js';
 
 import { createUser } from '../support/backend.js';
 import { expect, test } from './support/fixtures.js';
+import { openTab, pressButton } from './support/locators.js';
 
 const NEWEST_TITLES = { zh: firstWinter.titleZh, en: firstWinter.titleEn };
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 const fillField = (page, t, name, text) =>
   page.getByRole('textbox', { name: t(`magazine.fields.${name}`) }).fill(text);
 
 const openDesk = async (page, t) => {
-  await getButton(page, t('magazine.title')).click();
-  await getButton(page, t('magazine.desk.title')).click();
+  await pressButton(page, t('magazine.title'));
+  await pressButton(page, t('magazine.desk.title'));
 };
 
 const pickImage = async (page, buttonName, subject) => {
   const fileChooserPromise = page.waitForEvent('filechooser');
-  await getButton(page, buttonName).click();
+  await pressButton(page, buttonName);
   const buffer = await renderIllustration(subject, 0);
   await (await fileChooserPromise).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
 };
@@ -30,7 +29,7 @@ test('shows the magazine and an article', async ({ page, t, language, openApp, c
   await expect(newestArticle).toBeVisible();
   await captureScreen('home-article');
 
-  await getButton(page, t('magazine.title')).click();
+  await pressButton(page, t('magazine.title'));
   await expect(page.getByText(t('magazine.allCities'))).toBeAttached();
   await captureScreen('magazine');
 
@@ -52,31 +51,30 @@ test('shows the desk and the editor', async ({ page, t, openApp, captureScreen }
   await draftCard.click();
   await expect(page.getByText(t('magazine.saveStates.saved'))).toBeVisible();
   await captureScreen('article-editor');
+
+  await pressButton(page, t('magazine.editor.preview'));
+  await captureScreen('article-preview');
 });
 
-test(
-  'saves both texts after an edit conflict',
-  { tag: '@english-only' },
-  async ({ page, t, openApp, captureScreen }) => {
-    const editor = await createUser({ role: 'editor' });
-    const draft = await requireSuccess(editor.api.post('/articles', { titleZh: '湖边散步路线' }));
-    const path = `/articles/${draft.id}`;
-    await openApp(editor);
-    await openDesk(page, t);
-    await page.getByRole('button', { name: draft.titleZh }).click();
-    await page.getByRole('tab', { name: '中文' }).click();
+test('saves both texts after an edit conflict', async ({ page, t, openApp, captureScreen }) => {
+  const editor = await createUser({ role: 'editor' });
+  const draft = await requireSuccess(editor.api.post('/articles', { titleZh: '湖边散步路线' }));
+  const path = `/articles/${draft.id}`;
+  await openApp(editor);
+  await openDesk(page, t);
+  await page.getByRole('button', { name: draft.titleZh }).click();
+  await openTab(page, '中文');
 
-    await requireSuccess(editor.api.patch(path, { bodyZh: '傍晚去，正好看日落。' }));
-    await fillField(page, t, 'bodyZh', '清晨去，人最少。');
-    await expect(page.getByText('傍晚去，正好看日落。')).toBeVisible();
-    await captureScreen('article-conflict');
-    await getButton(page, t('magazine.conflict.resolve')).click();
+  await requireSuccess(editor.api.patch(path, { bodyZh: '傍晚去，正好看日落。' }));
+  await fillField(page, t, 'bodyZh', '清晨去，人最少。');
+  await expect(page.getByText('傍晚去，正好看日落。')).toBeVisible();
+  await captureScreen('article-conflict');
+  await pressButton(page, t('magazine.conflict.resolve'));
 
-    await expect
-      .poll(async () => (await editor.api.get(path)).body.bodyZh)
-      .toBe('清晨去，人最少。\n\n傍晚去，正好看日落。');
-  },
-);
+  await expect
+    .poll(async () => (await editor.api.get(path)).body.bodyZh)
+    .toBe('清晨去，人最少。\n\n傍晚去，正好看日落。');
+});
 
 test(
   'writes, previews and publishes an article',
@@ -84,20 +82,20 @@ test(
   async ({ page, t, openApp, captureScreen }) => {
     const editor = await openApp(await createUser({ role: 'editor' }));
     await openDesk(page, t);
-    await getButton(page, t('magazine.desk.write')).click();
+    await pressButton(page, t('magazine.desk.write'));
     await fillField(page, t, 'titleEn', 'A day by the lake');
     await fillField(page, t, 'bodyEn', 'Take the **first** ferry.');
     await pickImage(page, t('magazine.toolbar.image'), 'autumnTrail');
     await expect(page.getByLabel(t('magazine.fields.bodyEn'))).toHaveValue(/media:/);
     await pickImage(page, t('media.addImage.cover'), 'lake');
     await expect(page.getByText(t('magazine.saveStates.saved'))).toBeVisible();
-    await getButton(page, t('magazine.editor.preview')).click();
-    await captureScreen('article-preview');
+    await pressButton(page, t('magazine.editor.preview'));
+    await captureScreen('article-preview-uploads');
 
-    await getButton(page, t('magazine.editor.publish')).click();
+    await pressButton(page, t('magazine.editor.publish'));
     await fillField(page, t, 'titleZh', '湖边一日');
     await fillField(page, t, 'bodyZh', '坐头班船。');
-    await getButton(page, t('magazine.editor.publish')).click();
+    await pressButton(page, t('magazine.editor.publish'));
     await expect(page.getByText(t('magazine.editor.published'))).toBeVisible();
 
     const { items } = await requireSuccess(editor.api.get(`/articles?cityId=${editor.cityId}`));

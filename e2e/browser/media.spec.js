@@ -5,10 +5,9 @@ import { renderTestVideo } from '@guzhi/dev/renderTestVideo.js';
 
 import { createUser, getApiUrl } from '../support/backend.js';
 import { expect, test } from './support/fixtures.js';
+import { getButton, openTab, pressButton } from './support/locators.js';
 
 const ENGLISH_ONLY = { tag: '@english-only' };
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 const toPickedFile = (buffer) => ({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
 
@@ -16,16 +15,16 @@ const renderPhotos = (subjects) =>
   Promise.all(subjects.map(async (subject) => toPickedFile(await renderIllustration(subject))));
 
 const composePost = async (page, t, pickerLabel, files) => {
-  await page.getByRole('tab', { name: t('home.tabs.forum') }).click();
+  await openTab(page, t('home.tabs.forum'));
   await getButton(page, t('forum.writePost')).last().click();
   await page.getByLabel(t('forum.compose.bodyLabel'), { exact: true }).fill('周末吃了这些');
   const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, pickerLabel).click();
+  await pressButton(page, pickerLabel);
   await (await fileChooser).setFiles(files);
 };
 
 const openPublishedPost = async (page, t) => {
-  await getButton(page, t('forum.compose.publish')).click();
+  await pressButton(page, t('forum.compose.publish'));
   await page.getByRole('button', { name: '周末吃了这些' }).click();
 };
 
@@ -60,7 +59,7 @@ test('shows the upload tiles, the gallery and the viewer', async ({
   await fourthPhoto.click();
   await captureScreen('photo-viewer');
 
-  await getButton(page, t('media.nextPhoto')).click();
+  await pressButton(page, t('media.nextPhoto'));
   await captureScreen('photo-viewer-long-image');
 });
 
@@ -71,7 +70,7 @@ test.describe('photo viewer', ENGLISH_ONLY, () => {
     await composePost(page, t, t('media.addPhotos'), files);
     await openPublishedPost(page, t);
     await expect(getButton(page, 'View photo 2 of 2')).toBeVisible();
-    await getButton(page, 'View photo 1 of 2').click();
+    await pressButton(page, 'View photo 1 of 2');
     await getButton(page, 'Next photo').hover();
   });
 
@@ -101,8 +100,8 @@ test('stops a video that scrolls away', ENGLISH_ONLY, async ({ page, t, openApp 
   const videoPath = await renderTestVideo(testInfo.outputPath('video.mp4'), { durationSec: 60 });
   await openApp(author);
   await composePost(page, t, t('media.addVideo'), videoPath);
-  await getButton(page, t('forum.compose.publish')).click();
-  await getButton(page, t('media.playVideo')).click();
+  await pressButton(page, t('forum.compose.publish'));
+  await pressButton(page, t('media.playVideo'));
   const { y, height } = await page.locator('video').boundingBox();
 
   // Only just out of view, so that the list does not recycle the cell.

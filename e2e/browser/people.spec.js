@@ -1,7 +1,5 @@
 import { expect, test } from './support/fixtures.js';
-
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
-const openTab = (page, name) => page.getByRole('tab', { name }).click();
+import { getButton, openTab, pressButton } from './support/locators.js';
 
 test('shows People, its filters, a profile and the request form', async ({
   page,
@@ -54,6 +52,11 @@ test.describe('with location permission', () => {
     await page.getByRole('button', { name: t('contacts.title') }).click();
     await expect(page.getByText(/doubles partner/)).toBeVisible();
     await captureScreen('contacts-received');
+
+    await getButton(page, t('contacts.accept.action')).first().click();
+    await expect(getButton(page, t('contacts.accept.submit'))).toBeVisible();
+    await captureScreen('contact-accept');
+    await pressButton(page, t('common.back'));
 
     await openTab(page, t('contacts.accepted.tab'));
     await expect(page.getByText('sample_xiaoman')).toBeVisible();

@@ -1,13 +1,12 @@
 import { expect, test } from './support/fixtures.js';
+import { openTab, pressButton } from './support/locators.js';
 
 const DIM_SUM_NAME = /榕荫茶楼|Banyan Shade/;
 const DIM_SUM_POSITION = { latitude: 43.6536, longitude: -79.3985 };
 
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
-
 test.beforeEach(async ({ page, t, openApp }) => {
   await openApp();
-  await page.getByRole('tab', { name: t('places.title') }).click();
+  await openTab(page, t('places.title'));
 });
 
 test('shows the list, the map, a place and its review form', async ({ page, t, captureScreen }) => {

@@ -8,15 +8,19 @@ export default defineConfig({
   globalSetup: './support/globalSetup.js',
   outputDir: `../test-results/${process.env.E2E_RUN_ID}`,
   reporter: 'list',
-  // An account stores its language, so two tests cannot use a sample member at the same time.
-  workers: 1,
+  fullyParallel: true,
+  // Each worker loads the sample content into its own server.
+  workers: 2,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   use: {
     actionTimeout: 15_000,
-    launchOptions: { executablePath: findChromium() },
+    // Without a GPU, Chromium otherwise emulates one, which costs more than drawing directly.
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
+    // A renderer that has already compiled the bundle starts the app in half the time.
+    reuseContext: true,
     viewport: { width: Number(process.env.E2E_VIEWPORT_WIDTH ?? 390), height: 844 },
-    deviceScaleFactor: 2,
+    deviceScaleFactor: Number(process.env.E2E_SCALE_FACTOR ?? 1),
     hasTouch: true,
     timezoneId: 'America/Toronto',
     contextOptions: { reducedMotion: 'reduce' },

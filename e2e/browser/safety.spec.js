@@ -2,8 +2,7 @@ import { requireSuccess } from '@guzhi/dev/apiClient.js';
 
 import { createUser } from '../support/backend.js';
 import { expect, test } from './support/fixtures.js';
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+import { getButton, openTab, pressButton } from './support/locators.js';
 
 test('reports a post with a scam warning, then blocks its author', async ({
   page,
@@ -20,27 +19,27 @@ test('reports a post with a scam warning, then blocks its author', async ({
   );
   const postCard = page.getByRole('button', { name: '长期出加币' });
   await openApp(viewer);
-  await page.getByRole('tab', { name: t('home.tabs.forum') }).click();
+  await openTab(page, t('home.tabs.forum'));
   await postCard.click();
 
-  await getButton(page, t('common.more')).click();
+  await pressButton(page, t('common.more'));
   await captureScreen('content-menu');
-  await getButton(page, t('safety.report.action')).click();
+  await pressButton(page, t('safety.report.action'));
   await page.getByRole('radio', { name: t('safety.reasons.scam') }).click();
   await captureScreen('report');
-  await getButton(page, t('safety.report.submit')).click();
+  await pressButton(page, t('safety.report.submit'));
 
-  await getButton(page, t('common.more')).click();
-  await getButton(page, t('safety.block.action')).click();
-  await getButton(page, t('safety.block.confirm')).click();
+  await pressButton(page, t('common.more'));
+  await pressButton(page, t('safety.block.action'));
+  await pressButton(page, t('safety.block.confirm'));
   await expect(page.getByRole('tab', { name: t('home.tabs.forum') })).toBeVisible();
   await expect(postCard).toBeHidden();
 });
 
 test('shows the blocked list', async ({ page, t, openApp, captureScreen }) => {
   await openApp('host');
-  await getButton(page, t('home.account')).click();
-  await getButton(page, t('profile.settings')).click();
+  await pressButton(page, t('home.account'));
+  await pressButton(page, t('profile.settings'));
   await page.getByRole('button', { name: t('safety.blocks.title') }).click();
   await expect(getButton(page, t('safety.blocks.unblockUser', { name: '诚信小汇' }))).toBeVisible();
   await captureScreen('blocked-users');
@@ -48,7 +47,7 @@ test('shows the blocked list', async ({ page, t, openApp, captureScreen }) => {
 
 test('shows the Moderation Queue', async ({ page, t, openApp, captureScreen }) => {
   await openApp('moderator');
-  await getButton(page, t('home.account')).click();
+  await pressButton(page, t('home.account'));
   await page.getByRole('button', { name: t('moderation.title') }).click();
   await expect(page.getByText('Finch 地铁口全新公寓')).toBeVisible();
   await captureScreen('moderation-queue');
@@ -57,8 +56,8 @@ test('shows the Moderation Queue', async ({ page, t, openApp, captureScreen }) =
   await expect(page.getByText(t('moderation.actions.suspend.effect'))).toBeVisible();
   await captureScreen('moderation-suspend');
 
-  await getButton(page, t('common.back')).click();
-  await page.getByRole('tab', { name: t('moderation.log.tab') }).click();
+  await pressButton(page, t('common.back'));
+  await openTab(page, t('moderation.log.tab'));
   const logEntry = page.getByRole('button', { name: t('moderation.actions.hide.done') });
   await expect(logEntry).toBeVisible();
   await captureScreen('moderation-log');
@@ -75,11 +74,11 @@ test('shows a suspended member the reason and the appeal form', async ({
   captureScreen,
 }) => {
   await openApp('spammer');
-  await getButton(page, t('safety.appeal.action')).click();
+  await pressButton(page, t('safety.appeal.action'));
   await expect(getButton(page, t('safety.appeal.start'))).toBeVisible();
   await captureScreen('account-standing');
 
-  await getButton(page, t('safety.appeal.start')).click();
+  await pressButton(page, t('safety.appeal.start'));
   await expect(getButton(page, t('safety.appeal.submit'))).toBeVisible();
   await captureScreen('appeal');
 });

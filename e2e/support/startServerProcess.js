@@ -1,10 +1,7 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 
-/**
- * Starts the server of one test run, and publishes its addresses in the environment that the
- * runner's workers inherit. Resolves to the function that stops it.
- */
+/** Starts a server on a temporary database. `env` has the variables that backend.js reads. */
 export const startServerProcess = async ({ hasSampleContent }) => {
   const child = fork(
     new URL('serverProcess.js', import.meta.url),
@@ -15,11 +12,12 @@ export const startServerProcess = async ({ hasSampleContent }) => {
     child.once('message', resolve);
     child.once('exit', (code) => reject(new Error(`the server process exited with code ${code}`)));
   });
-  process.env.E2E_API_URL = apiUrl;
-  process.env.E2E_DEV_TOOLS_URL = devToolsUrl;
 
-  return async () => {
-    child.kill();
-    await exit;
+  return {
+    env: { E2E_API_URL: apiUrl, E2E_DEV_TOOLS_URL: devToolsUrl },
+    stop: async () => {
+      child.kill();
+      await exit;
+    },
   };
 };

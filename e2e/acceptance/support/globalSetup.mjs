@@ -2,5 +2,7 @@
 import { startServerProcess } from '../../support/startServerProcess.js';
 
 export default async function startAcceptanceServer() {
-  globalThis.stopServerProcess = await startServerProcess({ hasSampleContent: false });
+  const { env, stop } = await startServerProcess({ hasSampleContent: false });
+  Object.assign(process.env, env);
+  globalThis.stopServerProcess = stop;
 }

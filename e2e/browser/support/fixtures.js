@@ -24,15 +24,34 @@ export const createSampleSession = (memberKey) =>
 export const test = baseTest.extend({
   language: ['en', { option: true }],
   chineseScript: ['simplified', { option: true }],
+  areConsoleErrorsExpected: [false, { option: true }],
+
+  selectWorkerServer: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
+    async ({}, provide, { parallelIndex }) => {
+      Object.assign(process.env, JSON.parse(process.env.E2E_WORKER_ENVS)[parallelIndex]);
+      await provide();
+    },
+    { auto: true, scope: 'worker' },
+  ],
+
+  // `reuseContext` does not undo `setOffline`.
+  restoreNetwork: [
+    async ({ context }, provide) => {
+      await provide();
+      await context.setOffline(false);
+    },
+    { auto: true },
+  ],
 
   t: async ({ language, chineseScript }, provide) =>
     provide(await createTranslator({ language, chineseScript })),
 
   failOnConsoleError: [
-    async ({ page }, provide) => {
+    async ({ page, areConsoleErrorsExpected }, provide) => {
       const errors = collectConsoleErrors(page);
       await provide();
-      expect(errors, 'console errors').toEqual([]);
+      if (!areConsoleErrorsExpected) expect(errors, 'console errors').toEqual([]);
     },
     { auto: true },
   ],
@@ -65,24 +84,27 @@ export const test = baseTest.extend({
     page.on('requestfailed', (request) => pendingRequests.delete(request));
     page.on('domcontentloaded', () => pendingRequests.clear());
 
-    const setViewport = async (size) => {
-      await page.setViewportSize(size);
-      const isSettled = async () => (await isPageSettled(page)) && pendingRequests.size === 0;
-      await expect.poll(isSettled, { message: 'the page settles', intervals: [50] }).toBe(true);
-    };
+    await provide(async (name, { isLoading = false } = {}) => {
+      // A loading screen has a pending request and a looping animation, so it never settles.
+      const isSettled = async () =>
+        ((await isPageSettled(page)) && pendingRequests.size === 0) || isLoading;
 
-    const captureViewport = async (size, fileName, scale) => {
-      await setViewport(size);
-      const filePath = path.join(SCREENSHOT_DIRECTORY, project.name, fileName);
-      await page.screenshot({ path: filePath, animations: 'disabled', scale });
-      expect.soft(await findHorizontalOverflow(page), `overflow in ${fileName}`).toEqual([]);
-    };
+      const setViewport = async (size) => {
+        await page.setViewportSize(size);
+        await expect.poll(isSettled, { message: 'the page settles', intervals: [50] }).toBe(true);
+      };
 
-    await provide(async (name) => {
-      await captureViewport(viewport, `${name}.png`, 'device');
+      const captureViewport = async (size, fileName) => {
+        await setViewport(size);
+        const filePath = path.join(SCREENSHOT_DIRECTORY, project.name, fileName);
+        await page.screenshot({ path: filePath, animations: 'disabled' });
+        expect.soft(await findHorizontalOverflow(page), `overflow in ${fileName}`).toEqual([]);
+      };
+
+      await captureViewport(viewport, `${name}.png`);
       expect.soft(await findBrokenImages(page), `broken images in ${name}`).toEqual([]);
       expect.soft(await findAccessibilityViolations(page), `accessibility of ${name}`).toEqual([]);
-      await captureViewport(NARROW_VIEWPORT, `narrow/${name}.png`, 'css');
+      await captureViewport(NARROW_VIEWPORT, `narrow/${name}.png`);
       await setViewport(viewport);
     });
   },

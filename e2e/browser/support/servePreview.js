@@ -9,9 +9,12 @@ import { serveOnLoopback } from '@guzhi/dev/server/network.js';
 import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono } from 'hono';
 
-// A development bundle, because React logs faults such as a duplicate key only there.
+// A development bundle, because React logs faults such as a duplicate key only there. By default,
+// Metro uses one core of a two-core machine.
+const EXPORT_OPTIONS = ['--platform', 'web', '--dev', '--max-workers', '2'];
+
 const exportPreview = async (outputDirectory) => {
-  const args = ['export', '--platform', 'web', '--dev', '--output-dir', outputDirectory];
+  const args = ['export', ...EXPORT_OPTIONS, '--output-dir', outputDirectory];
   const [exitCode] = await once(spawnExpo('dev', args, { stdout: 'ignore' }), 'exit');
   if (exitCode !== 0) throw new Error(`expo export exited with code ${exitCode}`);
 };
