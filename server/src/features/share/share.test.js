@@ -122,6 +122,10 @@ describe('page content', () => {
     expect((await getPage('event', event.id)).body).toContain('This event was cancelled.');
   });
 
+  it('gives an untitled post a generic Open Graph title', async () => {
+    expect(await createPageHtml('post')).toContain('"og:title" content="A post on Guzhi"');
+  });
+
   it('omits the body of an untitled post that an article links to', async () => {
     const post = await CONTENT_FACTORIES.post();
 
@@ -162,6 +166,14 @@ describe('page language', () => {
   ])('follows Accept-Language %s', async (header, expectedTitle) => {
     expect(await createPageHtml('article', {}, { 'accept-language': header })).toContain(
       `<h1>${expectedTitle}</h1>`,
+    );
+  });
+
+  it("converts an article's body for a Traditional visitor", async () => {
+    const headers = { 'accept-language': 'zh-TW' };
+
+    expect(await createPageHtml('article', { bodyZh: '申请驾照' }, headers)).toContain(
+      '<p>申請駕照</p>',
     );
   });
 

@@ -12,7 +12,7 @@ export const shareRoutes = [
     access: 'public',
     // The page validates these itself, so that a truncated link gets the 404 page and not JSON.
     params: z.object({ type: z.string().describe(CONTENT_TYPES.join(', ')), id: z.string() }),
-    status: 200,
+    contentTypes: ['text/html'],
     handle: showSharePage,
   },
   {
@@ -20,7 +20,7 @@ export const shareRoutes = [
     path: '/.well-known/apple-app-site-association',
     summary: 'Name the iOS app that opens share links',
     access: 'public',
-    status: 200,
+    contentTypes: ['application/json'],
     handle: ({ config }, { c }) => c.json(buildAppleAssociation(config)),
   },
   {
@@ -28,7 +28,7 @@ export const shareRoutes = [
     path: '/.well-known/assetlinks.json',
     summary: 'Name the Android app that opens share links',
     access: 'public',
-    status: 200,
+    contentTypes: ['application/json'],
     handle: ({ config }, { c }) => c.json(buildAndroidAssociation(config)),
   },
 ];

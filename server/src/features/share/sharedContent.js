@@ -1,10 +1,10 @@
 import { getLocaleTag } from '@guzhi/contract/common';
 import { html } from 'hono/html';
 
+import { pickLocalizedField } from '../../text/localization.js';
 import { findArticle } from '../articles/articleViews.js';
 import { getEventStatus } from '../events/eventTimes.js';
 import { formatMedia } from '../media/mediaViews.js';
-import { pickLocalizedField } from '../../text/localization.js';
 import { renderMarkdown } from './renderMarkdown.js';
 import { selectPublicEvent, selectPublicPlace, selectPublicPost } from './shareQueries.js';
 
