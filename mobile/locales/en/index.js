@@ -19,7 +19,6 @@ import safety from './safety.json';
 import saved from './saved.json';
 import search from './search.json';
 import settings from './settings.json';
-import share from './share.json';
 
 export default {
   auth,
@@ -43,5 +42,4 @@ export default {
   saved,
   search,
   settings,
-  share,
 };
