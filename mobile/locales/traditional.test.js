@@ -9,7 +9,7 @@ import { getLocales } from 'expo-localization';
 import { useChangeLanguage } from '../hooks/useChangeLanguage';
 import { useSavedItems } from '../screens/saved/hooks/useSavedItems';
 import { renderApp, renderHookWithProviders, renderScreen } from '../test/renderApp';
-import { pressButton, typeText } from '../test/sessionSteps';
+import { fillField, pressButton } from '../test/sessionSteps';
 
 jest.mock('expo-localization', () => ({
   ...jest.requireActual('expo-localization'),
@@ -38,7 +38,7 @@ describe('choosing Traditional', () => {
     const { server } = await renderApp({ isSignedIn: false });
     await fireEventAsync.press(screen.getByRole('tab', { name: '繁體' }));
 
-    await typeText('電郵', 'member@example.com');
+    await fillField('電郵', 'member@example.com');
     await pressButton('取得驗證碼');
 
     await screen.findByLabelText('驗證碼');

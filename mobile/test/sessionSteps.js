@@ -9,8 +9,6 @@ export const openTab = async (name) =>
 export const fillField = async (label, text) =>
   fireEventAsync.changeText(await screen.findByLabelText(label), text);
 
-export const typeText = fillField;
-
 export const requestCode = async (email) => {
   await fillField('E-mail', email);
   await pressButton('Send code');

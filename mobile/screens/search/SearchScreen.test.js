@@ -5,7 +5,7 @@ import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { readDeviceStorage, waitUntilStored } from '../../test/deviceStorage';
 import { renderScreen } from '../../test/renderApp';
-import { pressButton, signOut, typeText } from '../../test/sessionSteps';
+import { pressButton, signOut, fillField } from '../../test/sessionSteps';
 
 const FIELD_LABEL = 'Search Toronto';
 
@@ -27,7 +27,7 @@ const renderWithResults = (routeName = 'Search') => {
 };
 
 const submitSearch = async (text) => {
-  await typeText(FIELD_LABEL, text);
+  await fillField(FIELD_LABEL, text);
   await fireEventAsync(screen.getByLabelText(FIELD_LABEL), 'submitEditing');
 };
 
@@ -93,7 +93,7 @@ test('opens the composer with the text as title when nothing matches', async () 
 
 test('records a recent search when a result is opened', async () => {
   await renderWithResults();
-  await typeText(FIELD_LABEL, '牙医');
+  await fillField(FIELD_LABEL, '牙医');
 
   await pressButton(/Toothache/);
   await pressButton('Back');
