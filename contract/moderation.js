@@ -24,12 +24,8 @@ export const HIDE_SCOPES = ['none', 'target', 'all'];
 
 export const decisionReasonSchema = z.enum([...REPORT_REASONS, 'previous_suspension']);
 
-/** `reasons` is a queue item's list, which starts with the reporters' most frequent reason. */
-export const getDefaultReason = ({ reasons, scamPhrases }) =>
-  reasons[0]?.reason ?? (scamPhrases.length > 0 ? 'scam' : 'other');
-
 /**
- * The author reads `reason` and `note`. Without a `reason`, `getDefaultReason` applies.
+ * The author reads `reason` and `note`. `reason` defaults to the queue item's `defaultReason`.
  * `hideScope` applies to `suspend`, and `shouldRestoreContent` to `unsuspend`.
  */
 export const actionFormSchema = z.object({
@@ -65,6 +61,7 @@ export const queueItemSchema = targetSchema
     reportedVersions: z.array(contentSchema),
     link: z.object({ type: z.enum(['post', 'place', 'event', 'user']), id: idSchema }),
     reasons: z.array(z.object({ reason: z.enum(REPORT_REASONS), reportCount: z.int() })),
+    defaultReason: z.enum(REPORT_REASONS),
     reportNotes: z.array(z.string()),
     scamPhrases: z.array(z.string()),
     appeals: z.array(

@@ -18,6 +18,7 @@ export const buildQueueItem = ({ targetId = createId(), ...overrides } = {}) => 
   reportedVersions: [],
   link: { type: 'post', id: targetId },
   reasons: [{ reason: 'spam', reportCount: 2 }],
+  defaultReason: 'spam',
   reportNotes: [],
   scamPhrases: [],
   appeals: [],

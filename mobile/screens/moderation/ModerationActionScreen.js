@@ -1,5 +1,5 @@
 import { MAX_LENGTH } from '@guzhi/contract/limits';
-import { actionFormSchema, getDefaultReason } from '@guzhi/contract/moderation';
+import { actionFormSchema } from '@guzhi/contract/moderation';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -22,7 +22,7 @@ const ModerationActionScreen = ({ route }) => {
   const { control, hasUnsentNote, formScreenProps } = useNoteForm({
     schema: actionFormSchema,
     defaultValues: {
-      reason: getDefaultReason(item),
+      reason: item.defaultReason,
       hideScope: item.targetType === 'user' && item.hiddenBy === null ? 'none' : 'target',
       shouldRestoreContent: true,
     },

@@ -83,7 +83,7 @@ test("hides an unreported post from the post's menu", async () => {
   const post = buildPost();
   const server = createModeratorServer({
     posts: [post],
-    queueItems: [buildQueueItem({ targetId: post.id, reasons: [] })],
+    queueItems: [buildQueueItem({ targetId: post.id, reasons: [], defaultReason: 'other' })],
   });
   await renderScreen('PostDetail', { server, params: { id: post.id } });
   await pressButton('More options');

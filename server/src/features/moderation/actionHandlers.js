@@ -1,8 +1,6 @@
-import { getDefaultReason } from '@guzhi/contract/moderation';
-
 import { releaseSuspendedIdentities } from '../auth/suspendedIdentities.js';
 import { updateUser } from '../users/userQueries.js';
-import { findActiveSuspension } from './actionQueries.js';
+import { findActiveSuspension, selectHideActions } from './actionQueries.js';
 import { acceptOpenAppeal, rejectOpenAppeals } from './appealQueries.js';
 import {
   hideTarget,
@@ -11,7 +9,7 @@ import {
   resolveReports,
   unhideTarget,
 } from './caseService.js';
-import { countReasons } from './reasons.js';
+import { getDefaultReason } from './reasons.js';
 import { selectOpenReports, setApprovedContentHash } from './reportQueries.js';
 
 const logModeratorAction = (tx, { target, moderator, input }, fields) =>
@@ -26,8 +24,10 @@ const notifyAuthor = (tx, type, loggedAction) =>
   notifyOfAction(tx, [loggedAction.authorId], type, loggedAction);
 
 const chooseReason = async (db, { target, moderationCase, input }) => {
-  const reasons = countReasons(await selectOpenReports(db, [target.id]));
-  return input.reason ?? getDefaultReason({ reasons, scamPhrases: moderationCase.scamPhrases });
+  if (input.reason) return input.reason;
+  const reports = await selectOpenReports(db, [target.id]);
+  const [hideAction] = await selectHideActions(db, [moderationCase]);
+  return getDefaultReason({ moderationCase, reports, hideAction });
 };
 
 const approveContent = async (tx, request, { shouldUnhide }) => {

@@ -16,6 +16,11 @@ export const selectLogPage = definePageQuery({
   buildQuery: (db, cursorFilter) => db.select().from(moderationActions).where(cursorFilter),
 });
 
+export const selectHideActions = (db, cases) => {
+  const actionIds = cases.map((moderationCase) => moderationCase.hideActionId).filter(Boolean);
+  return db.select().from(moderationActions).where(inArray(moderationActions.id, actionIds));
+};
+
 export const findLatestAction = async (db, target) => {
   const [action] = await db
     .select()

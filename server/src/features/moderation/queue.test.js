@@ -93,6 +93,17 @@ describe('POST /moderation/actions', () => {
     expect(body).toMatchObject({ openedAt: null, allowedActions: ['hide', 'suspend'] });
   });
 
+  it.each([
+    ['other', 'Test post'],
+    ['scam', '换汇'],
+  ])('defaults to reason %s for an unreported post with body %s', async (expectedReason, body) => {
+    const target = await createTestTarget(server, await createTestUser(server), 'post', { body });
+
+    const { body: item } = await moderator.api.get(`/moderation/targets/post/${target.id}`);
+
+    expect(item.defaultReason).toBe(expectedReason);
+  });
+
   it('logs each action', async () => {
     const { author, reporters } = await createReportFixture(server);
     const target = await createTestTarget(server, author);

@@ -1,10 +1,11 @@
 import { formatMedia } from '../media/mediaViews.js';
 import { formatUserSummary } from '../users/userSummary.js';
+import { selectHideActions } from './actionQueries.js';
 import { listAllowedActions } from './allowedActions.js';
 import { selectOpenAppeals } from './appealQueries.js';
 import { requireTarget } from './caseService.js';
 import { countOpenCases, findCase, selectAuthorRecords, selectQueuePage } from './queueQueries.js';
-import { countReasons } from './reasons.js';
+import { countReasons, getDefaultReason } from './reasons.js';
 import { selectOpenReports } from './reportQueries.js';
 import { findTargets } from './targetQueries.js';
 
@@ -36,7 +37,11 @@ const listReportedVersions = (target, reports) => {
 };
 
 // Reporters are left out, because a moderator can be the author.
-const formatItem = (config, moderator, { moderationCase, target, author, reports, appeals }) => ({
+const formatItem = (
+  config,
+  moderator,
+  { moderationCase, target, author, reports, appeals, hideAction },
+) => ({
   targetType: target.type,
   targetId: target.id,
   version: moderationCase.version,
@@ -48,6 +53,7 @@ const formatItem = (config, moderator, { moderationCase, target, author, reports
   ),
   link: target.link,
   reasons: countReasons(reports),
+  defaultReason: getDefaultReason({ moderationCase, reports, hideAction }),
   reportNotes: reports
     .map((report) => report.note)
     .filter(Boolean)
@@ -65,7 +71,7 @@ const formatItem = (config, moderator, { moderationCase, target, author, reports
 
 const formatItems = async ({ db, config }, moderator, cases) => {
   const targetIds = cases.map((moderationCase) => moderationCase.targetId);
-  const [targetsById, authors, reports, appeals] = await Promise.all([
+  const [targetsById, authors, reports, appeals, hideActions] = await Promise.all([
     findTargets(db, cases),
     selectAuthorRecords(
       db,
@@ -73,6 +79,7 @@ const formatItems = async ({ db, config }, moderator, cases) => {
     ),
     selectOpenReports(db, targetIds),
     selectOpenAppeals(db, targetIds),
+    selectHideActions(db, cases),
   ]);
   return cases.map((moderationCase) => {
     const isOfCase = (row) => row.targetId === moderationCase.targetId;
@@ -82,6 +89,7 @@ const formatItems = async ({ db, config }, moderator, cases) => {
       author: authors.find((author) => author.id === moderationCase.authorId),
       reports: reports.filter(isOfCase),
       appeals: appeals.filter(isOfCase),
+      hideAction: hideActions.find((action) => action.id === moderationCase.hideActionId),
     });
   });
 };

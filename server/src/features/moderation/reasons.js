@@ -8,3 +8,10 @@ export const countReasons = (reports) =>
   }))
     .filter(({ reportCount }) => reportCount > 0)
     .sort((a, b) => b.reportCount - a.reportCount);
+
+/** A hide closes the reports, so a later suspension takes the reason of `hideAction`. */
+export const getDefaultReason = ({ moderationCase, reports, hideAction }) => {
+  if (reports.length > 0) return countReasons(reports)[0].reason;
+  if (moderationCase.scamPhrases.length > 0) return 'scam';
+  return hideAction?.reason ?? 'other';
+};

@@ -67,6 +67,15 @@ describe('suspend', () => {
     ]);
   });
 
+  it("defaults to the reason of the target's hide", async () => {
+    const { author, target } = await createPostFixture();
+    await applyTestAction(moderator, target, 'hide', { reason: 'harassment' });
+
+    await applyTestAction(moderator, target, 'suspend');
+
+    expect((await author.api.get('/me/suspension')).body.reason).toBe('harassment');
+  });
+
   it('takes the author out of People and leaves their content', async () => {
     const { viewer, target, profile } = await createPostFixture();
 
