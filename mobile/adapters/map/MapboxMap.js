@@ -1,5 +1,5 @@
 import { Camera, MapView, MarkerView } from '@rnmapbox/maps';
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -34,6 +34,16 @@ const MapboxMap = ({
     () => ({ centerCoordinate: [lng, lat], zoomLevel: zoom }),
     [lat, lng, zoom],
   );
+  const isLoadedRef = useRef(false);
+
+  const handleLoad = () => {
+    isLoadedRef.current = true;
+  };
+
+  // Mapbox also reports each tile that fails during a pan, which leaves the map usable.
+  const handleLoadingError = () => {
+    if (!isLoadedRef.current) onUnavailable?.();
+  };
 
   return (
     <View
@@ -53,7 +63,8 @@ const MapboxMap = ({
         // Otherwise an enclosing ScrollView takes vertical pans on Android.
         requestDisallowInterceptTouchEvent={!isStatic}
         onPress={(feature) => onPinChange?.(getFeaturePosition(feature))}
-        onMapLoadingError={() => onUnavailable?.()}
+        onDidFinishLoadingMap={handleLoad}
+        onMapLoadingError={handleLoadingError}
       >
         <Camera {...camera} defaultSettings={camera} animationDuration={CAMERA_ANIMATION_MS} />
         {markers && (

@@ -57,12 +57,21 @@ test('reports unavailable, with no native map, when there is no token', () => {
   expect(screen.toJSON()).toBeNull();
 });
 
-test('reports unavailable when tiles fail to load', () => {
+test('reports unavailable when the first load fails', () => {
   renderMap({ onUnavailable: handler });
 
   fireEvent(getElement('MapView'), 'mapLoadingError');
 
   expect(handler).toHaveBeenCalledTimes(1);
+});
+
+test('ignores a tile error after the map has loaded', () => {
+  renderMap({ onUnavailable: handler });
+  fireEvent(getElement('MapView'), 'didFinishLoadingMap');
+
+  fireEvent(getElement('MapView'), 'mapLoadingError');
+
+  expect(handler).not.toHaveBeenCalled();
 });
 
 test('disables Mapbox telemetry', async () => {
