@@ -43,7 +43,7 @@ const subscribeToTaps = (handler) => {
   const handleResponse = (response) => {
     // Otherwise the next subscriber would receive the same tap.
     Notifications.clearLastNotificationResponse();
-    handler(response.notification.request.content.data);
+    handler(JSON.parse(response.notification.request.content.data.json));
   };
   const launchResponse = Notifications.getLastNotificationResponse();
   if (launchResponse) handleResponse(launchResponse);
@@ -60,7 +60,8 @@ export const createPushGateway = ({ socket, formatNotification, channelName }) =
     if (!text) return;
     await Notifications.scheduleNotificationAsync({
       identifier: notification.id,
-      content: { title: text.title, body: text.body, data: notification },
+      // iOS requires property-list values in `data`, and null is not one.
+      content: { title: text.title, body: text.body, data: { json: JSON.stringify(notification) } },
       trigger: { channelId: CHANNEL_ID },
     });
   };

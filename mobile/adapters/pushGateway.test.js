@@ -17,9 +17,10 @@ jest.mock('expo-notifications', () => ({
   setNotificationHandler: jest.fn(),
 }));
 
-const NOTIFICATION = { id: 'notification-1', type: 'rsvp_promoted' };
+const NOTIFICATION = { id: 'notification-1', type: 'rsvp_promoted', actor: null };
+const DATA = { json: JSON.stringify(NOTIFICATION) };
 const TEXT = { title: '候补成功', body: '周五羽毛球' };
-const TAP_RESPONSE = { notification: { request: { content: { data: NOTIFICATION } } } };
+const TAP_RESPONSE = { notification: { request: { content: { data: DATA } } } };
 
 const formatNotification = jest.fn();
 const handler = jest.fn();
@@ -51,7 +52,7 @@ describe('with permission', () => {
 
     expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
       identifier: NOTIFICATION.id,
-      content: { ...TEXT, data: NOTIFICATION },
+      content: { ...TEXT, data: DATA },
       trigger: { channelId },
     });
   });
