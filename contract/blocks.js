@@ -7,5 +7,5 @@ export const blockParamsSchema = z.object({ userId: idSchema });
 
 /** The blocked user. `blockedId` equals `id`, and `createdAt` is the time of the block. */
 export const blockSchema = userSummarySchema
-  .extend({ blockedId: idSchema, createdAt: timestampSchema })
+  .extend({ blockerId: idSchema, blockedId: idSchema, createdAt: timestampSchema })
   .meta({ id: 'Block' });

@@ -2,8 +2,9 @@ import { createId } from './records.js';
 
 const buildUserSummary = (displayName) => ({ id: createId(), displayName, avatarUrl: null });
 
-export const buildBlock = (user = buildUserSummary('Blocked Member')) => ({
+export const buildBlock = (user = buildUserSummary('Blocked Member'), blockerId = createId()) => ({
   ...user,
+  blockerId,
   blockedId: user.id,
   createdAt: new Date().toISOString(),
 });

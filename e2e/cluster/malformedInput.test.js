@@ -31,11 +31,11 @@ const routes = Object.entries(paths).flatMap(([path, operations]) =>
 
 /** A user who owns one of everything, and the values that let a request reach its service. */
 const createFixture = async () => {
-  const { cityId, author, viewer, neighbor, neighborPost, post, place, event } =
+  const { cityId, author, viewer, otherAuthor, otherPost, post, place, event } =
     await createCommunity(server);
   const reply = await createTestReply(author, post);
   const image = await createTestImage(author);
-  const contact = await createTestContactRequest(neighbor, author);
+  const contact = await createTestContactRequest(otherAuthor, author);
   const article = await createTestDraft(await createTestEditor(server, { cityId }));
   const realValues = {
     articles: article.id,
@@ -57,7 +57,7 @@ const createFixture = async () => {
     // The routes that take a type and an id get a post.
     me: post.id,
     share: post.id,
-    targetId: neighborPost.id,
+    targetId: otherPost.id,
     targetType: 'post',
     type: 'post',
 

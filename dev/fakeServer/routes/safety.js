@@ -35,9 +35,9 @@ export default [
   {
     method: 'PUT',
     path: '/blocks/:id',
-    handle: ({ params, records }) => {
+    handle: ({ params, user, records }) => {
       records.blocks.unshift(
-        buildBlock({ id: params.id, displayName: 'Blocked Member', avatarUrl: null }),
+        buildBlock({ id: params.id, displayName: 'Blocked Member', avatarUrl: null }, user.id),
       );
     },
   },

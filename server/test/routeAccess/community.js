@@ -12,15 +12,15 @@ import { createTestPlace, createTestReview } from '../placeFactories.js';
 /** Appears in the author's profile and in everything that the author wrote. */
 export const AUTHOR_MARKER = 'authormarker';
 
-/** A city where `author` has one resource of each type, and a reply and an RSVP on `neighbor`'s. */
+/** A city where `author` has one resource of each type, and a reply and an RSVP on `otherAuthor`'s. */
 export const createCommunity = async (server) => {
-  const [viewer, author, neighbor] = await createTestMembers(server, 3);
+  const [viewer, author, otherAuthor] = await createTestMembers(server, 3);
   const text = AUTHOR_MARKER;
   await updateTestProfile(author, { displayName: text, school: text });
 
-  const neighborPost = await createTestPost(neighbor);
-  const neighborEvent = await createTestEvent(server, neighbor);
-  await createTestRsvp(author, neighborEvent);
+  const otherPost = await createTestPost(otherAuthor);
+  const otherEvent = await createTestEvent(server, otherAuthor);
+  await createTestRsvp(author, otherEvent);
 
   const event = await createTestEvent(server, author, { title: text });
   await createTestRsvp(viewer, event);
@@ -29,7 +29,7 @@ export const createCommunity = async (server) => {
   const place = await createTestPlace(author);
   await createTestReview(author, place, { text });
   const post = await createTestPost(author, { body: text, tags: [text] });
-  const reply = await createTestReply(author, neighborPost, { body: text });
+  const reply = await createTestReply(author, otherPost, { body: text });
   await requireSuccess(viewer.api.put(`/me/saved/post/${post.id}`));
   const contact = await createTestContactRequest(author, viewer);
 
@@ -38,9 +38,9 @@ export const createCommunity = async (server) => {
     cityId,
     viewer,
     author,
-    neighbor,
-    neighborPost,
-    neighborEvent,
+    otherAuthor,
+    otherPost,
+    otherEvent,
     post,
     reply,
     place,

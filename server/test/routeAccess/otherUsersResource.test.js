@@ -12,10 +12,10 @@ import { callRoute, getRouteNames, listDocumentedRoutes } from './documentedRout
 const server = await startTestServer();
 const routes = await listDocumentedRoutes(server);
 
-const { cityId, viewer, author, neighbor, post, reply, place, event } =
+const { cityId, viewer, author, otherAuthor, post, reply, place, event } =
   await createCommunity(server);
 const upload = await createTestImage(author);
-const contact = await createTestContactRequest(neighbor, author);
+const contact = await createTestContactRequest(otherAuthor, author);
 const hiddenPost = { type: 'post', ...(await createTestPost(author)) };
 await applyTestAction(await createTestModerator(server), hiddenPost, 'hide');
 const [decisionId] = await listAllIds(author, '/me/decisions');

@@ -12,6 +12,7 @@ export const selectBlockPage = definePageQuery({
   buildQuery: (db, cursorFilter) =>
     db
       .select({
+        blockerId: blocks.blockerId,
         blockedId: blocks.blockedId,
         user: USER_SUMMARY_FIELDS,
         createdAt: blocks.createdAt,
