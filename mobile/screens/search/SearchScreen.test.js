@@ -5,7 +5,7 @@ import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { readDeviceStorage, waitUntilStored } from '../../test/deviceStorage';
 import { renderScreen } from '../../test/renderApp';
-import { pressButton, signOut, fillField } from '../../test/sessionSteps';
+import { fillField, pressButton, signOut } from '../../test/sessionSteps';
 
 const FIELD_LABEL = 'Search Toronto';
 

@@ -1,19 +1,41 @@
+import { randomUUID } from 'node:crypto';
+
+import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { createTestPost, createTestUser } from '../../../test/factories.js';
 import { listHighlights, listSearchIds, listSearchResults } from '../../../test/searchRequests.js';
 import { startTestServer } from '../../../test/testServer.js';
+import { buildScope } from '../searchIndex/tokens.js';
+import { RESULT_TYPES } from './resultTypes.js';
 
 const server = await startTestServer();
 
-const searchBody = async (body, query) => {
+const createSmallCityAuthor = () => createTestUser(server);
+
+/** The city's newest documents are empty and fill the sample, so every term counts as rare. */
+const createLargeCityAuthor = async () => {
   const author = await createTestUser(server);
+  await server.db.execute(sql`
+    insert into search_documents
+      (id, source_type, scope, target_id, target_time, match_text, passages, tokens)
+    select gen_random_uuid(), 'reply', ${buildScope('post', author.cityId)}, ${randomUUID()},
+      '9999-01-01', '', '[]', ''
+    from generate_series(1, ${RESULT_TYPES.post.maxSampleSize})`);
+  return author;
+};
+
+const searchBody = async (body, query, createAuthor = createSmallCityAuthor) => {
+  const author = await createAuthor();
   await createTestPost(author, { body });
   return listSearchResults(author, query);
 };
 
-describe('matching', () => {
+describe.each([
+  ['a scan', createSmallCityAuthor],
+  ['the token index', createLargeCityAuthor],
+])('matching by %s', (_method, createAuthor) => {
   it.each([
     ['牙医', '北约克有说普通话的牙医吗', ['牙医']],
     ['牙', '北约克有说普通话的牙医吗', ['牙']],
@@ -28,6 +50,8 @@ describe('matching', () => {
     ['ラーメン', '豚骨ラーメン屋', ['ラーメン']],
     ['t&t', 'Try T&T today', ['T&T']],
     ['🏸', '周末打🏸', ['🏸']],
+    ['👨‍👩‍👧', '全家👨‍👩‍👧出游', ['👨‍👩‍👧']],
+    ['？？', '真的吗??', ['??']],
     ['%', '小费15%够吗', ['%']],
     ['_', 'wechat_id', ['_']],
     ["'", "it's", ["'"]],
@@ -35,7 +59,7 @@ describe('matching', () => {
     ['a & b', 'plan a & b', ['a', '&', 'b']],
     [':*', 'kiss :*', [':*']],
   ])('finds and highlights %j in %j', async (query, body, expectedHighlights) => {
-    const [result] = await searchBody(body, query);
+    const [result] = await searchBody(body, query, createAuthor);
 
     expect(listHighlights(result.match.snippet)).toEqual(expectedHighlights);
   });
@@ -52,18 +76,18 @@ describe('matching', () => {
       'a b 牙医',
     ]),
   ])('does not find %j in %j', async (query, body) => {
-    expect(await searchBody(body, query)).toEqual([]);
+    expect(await searchBody(body, query, createAuthor)).toEqual([]);
   });
 
   it.each([
     ['a word longer than a lexeme', 'a'.repeat(5000), 'a'.repeat(50)],
     ['the end of repetitive text', `${'哈'.repeat(4998)}牙医`, '哈牙医'],
   ])('finds %s', async (_, body, query) => {
-    expect(await searchBody(body, query)).toHaveLength(1);
+    expect(await searchBody(body, query, createAuthor)).toHaveLength(1);
   });
 
   it('finds a post by any run of its Chinese characters', async () => {
-    const author = await createTestUser(server);
+    const author = await createAuthor();
     const post = await createTestPost(author);
     const hanCharacter = fc
       .oneof(fc.integer({ min: 0x4e00, max: 0x9fa5 }), fc.integer({ min: 0x20000, max: 0x2a6d6 }))

@@ -14,6 +14,11 @@ import { selectPostCards } from '../posts/postQueries.js';
 import { formatPostCard } from '../posts/postViews.js';
 import { defineSearchQueries } from './searchQueries.js';
 
+// How many of the newest documents a search reads to estimate how common its terms are.
+const MAX_SAMPLE_SIZE = 2000;
+// An article is long, and each one read must be decompressed.
+const MAX_ARTICLE_SAMPLE_SIZE = 200;
+
 // `isListed` excludes hidden rows, which the visibility filter still shows to their owner.
 export const RESULT_TYPES = {
   post: {
@@ -24,6 +29,7 @@ export const RESULT_TYPES = {
     }),
     formatCard: formatPostCard,
     titleFields: ['title'],
+    maxSampleSize: MAX_SAMPLE_SIZE,
   },
   place: {
     queries: defineSearchQueries({
@@ -33,6 +39,7 @@ export const RESULT_TYPES = {
     }),
     formatCard: formatPlaceCard,
     titleFields: ['nameZh', 'nameEn'],
+    maxSampleSize: MAX_SAMPLE_SIZE,
   },
   event: {
     queries: defineSearchQueries({
@@ -42,6 +49,7 @@ export const RESULT_TYPES = {
     }),
     formatCard: formatEvent,
     titleFields: ['title'],
+    maxSampleSize: MAX_SAMPLE_SIZE,
   },
   article: {
     queries: defineSearchQueries({
@@ -51,5 +59,6 @@ export const RESULT_TYPES = {
     }),
     formatCard: formatArticleCard,
     titleFields: ['titleZh', 'titleZhHant', 'titleEn'],
+    maxSampleSize: MAX_ARTICLE_SAMPLE_SIZE,
   },
 };

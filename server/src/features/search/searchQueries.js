@@ -33,9 +33,10 @@ const buildTargetDocumentsClause = (row) =>
 
 // Each term can be in another document: one in the question, one in an answer.
 const hasEveryPattern = sql`(
-  select count(distinct pattern) from ${patterns},
-    lateral (select ${buildTargetDocumentsClause(candidates)} and ${hasPattern} limit 1) as matches
-) = cardinality(${sql.placeholder('patterns')}::text[])`;
+  select bool_and(strpos(target_text, pattern) > 0) from (
+    select string_agg(match_text, chr(10)) as target_text ${buildTargetDocumentsClause(candidates)}
+  ) as target, ${patterns}
+)`;
 
 const bestDocument = sql`(
   select json_build_object('sourceType', source_type, 'passages', passages)
@@ -44,6 +45,7 @@ const bestDocument = sql`(
   limit 1
 )`;
 
+// A null `scanRowCount` reads the whole scope.
 const selectNewestDocuments = (cursorFilter) => sql`(
   select target_time, target_id, match_text from ${searchDocuments}
   where ${and(eq(searchDocuments.scope, sql.placeholder('scope')), cursorFilter)}
@@ -65,12 +67,13 @@ const defineMatchQuery = (name, selectDocuments, isCandidateVisible) =>
     sortColumns: { targetTime: searchDocuments.targetTime, id: searchDocuments.targetId },
     buildQuery: (db, cursorFilter, rowCount) => {
       // OFFSET 0 sorts the candidates first, so that the checks stop when the page is full.
+      // CASE fixes their order, so that only a match costs a read of the target's own table.
       const matchingIds = sql`array(
         select target_id from (
           select distinct target_time, target_id from ${selectDocuments(cursorFilter)} as documents
           where ${hasLeadPattern} ${newestFirst} offset 0
         ) as ${candidates}
-        where ${hasEveryPattern} and ${isCandidateVisible}
+        where case when ${hasEveryPattern} then ${isCandidateVisible} end
         ${newestFirst} limit ${rowCount}
       )`;
       return db
@@ -105,13 +108,24 @@ export const defineSearchQueries = ({ table, isListed, selectCards }) => {
   };
 };
 
-/** The pattern that the fewest of the newest documents contain. The longer one wins a tie. */
-export const selectRarestPattern = definePreparedQuery('select_rarest_pattern', (db) => {
-  const documentCount = sql`count(*) filter (where strpos(match_text, pattern) > 0)::int`;
+// Counting a scope would read all of it, so its time span stands for its size.
+const scopeStartTime = sql`(
+  select min(target_time) from ${searchDocuments} where scope = ${sql.placeholder('scope')}
+)`;
+const scopeSpanSec = sql`extract(epoch from max(target_time) - ${scopeStartTime})`;
+const sampleSpanSec = sql`extract(epoch from max(target_time) - min(target_time))`;
+
+/** Counts each pattern in the newest documents. The rarest is first, and the longer wins a tie. */
+export const selectPatternStatistics = definePreparedQuery('select_pattern_statistics', (db) => {
+  const matchCount = sql`count(*) filter (where strpos(match_text, pattern) > 0)::int`;
   return db
-    .select({ pattern: sql`pattern`, documentCount })
+    .select({
+      pattern: sql`pattern`,
+      matchCount,
+      sampleSize: sql`count(match_text)::int`,
+      scopeToSampleRatio: sql`(${scopeSpanSec} / greatest(${sampleSpanSec}, 1))::float`,
+    })
     .from(sql`${patterns} left join ${selectNewestDocuments()} as documents on true`)
     .groupBy(sql`pattern`)
-    .orderBy(documentCount, sql`octet_length(pattern) desc`)
-    .limit(1);
+    .orderBy(matchCount, sql`octet_length(pattern) desc`);
 });

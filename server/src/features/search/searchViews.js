@@ -1,38 +1,10 @@
 import { getLocaleTag } from '@guzhi/contract/common';
 
-import { buildScope, buildTsquery, markWordStarts } from '../searchIndex/tokens.js';
+import { findMatches } from './findMatches.js';
 import { highlightText } from './highlights.js';
 import { RESULT_TYPES } from './resultTypes.js';
-import { selectRarestPattern } from './searchQueries.js';
 import { buildSnippet } from './snippets.js';
 import { parseTerms } from './terms.js';
-
-const SCAN_ROW_COUNT = 2000;
-// The token index is slow for a common term, so a query of several common terms scans further.
-const SCAN_ROWS_PER_SAMPLED_MATCH = 250;
-
-const planSearch = async (db, scope, patterns) => {
-  if (patterns.length === 1) return { leadPattern: patterns[0], scanRowCount: SCAN_ROW_COUNT };
-  const [rarest] = await selectRarestPattern(db, { scope, patterns, scanRowCount: SCAN_ROW_COUNT });
-  return {
-    leadPattern: rarest.pattern,
-    scanRowCount: rarest.documentCount * SCAN_ROWS_PER_SAMPLED_MATCH,
-  };
-};
-
-/** A common term fills its page from the newest documents. A rare one needs the token index. */
-const findMatches = async (db, viewer, { type, cityId, cursor, limit }, terms) => {
-  const { selectNewestMatches, selectTokenMatches } = RESULT_TYPES[type].queries;
-  const scope = buildScope(type, cityId);
-  const patterns = terms.map(markWordStarts);
-  const plan = await planSearch(db, scope, patterns);
-  const values = { ...plan, scope, patterns, cityId, cursor, limit, viewerId: viewer.id };
-
-  const page = await selectNewestMatches(db, values);
-  if (page.nextCursor) return page;
-  const leadTerm = terms[patterns.indexOf(plan.leadPattern)];
-  return selectTokenMatches(db, { ...values, tsquery: buildTsquery(scope, leadTerm) });
-};
 
 const highlightTitles = (titles, terms) =>
   [...new Set(titles.filter(Boolean))]

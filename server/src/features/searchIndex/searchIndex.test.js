@@ -75,7 +75,7 @@ describe('a city with more posts than one batch and one scan', async () => {
     id: randomUUID(),
     cityId: author.cityId,
     authorId: author.id,
-    body: ['正文', index % 20 === 0 && '租房', index % 700 === 0 && '牙医']
+    body: ['正文', index % 20 === 0 && '租房', index % 700 === 0 && '牙医', index < 50 && '报税']
       .filter(Boolean)
       .join(' '),
     bodyPreview: '',
@@ -85,7 +85,7 @@ describe('a city with more posts than one batch and one scan', async () => {
   await insertMissingRows(server.db, posts, rows);
   await indexMissingContent(server.db);
 
-  it.each(['租房', '牙医', '租房 牙医'])(
+  it.each(['租房', '牙医', '报税', '租房 牙医'])(
     'pages through each match of %j once, newest first',
     async (query) => {
       const expectedIds = rows.filter(({ body }) => body.includes(query)).map(({ id }) => id);
