@@ -44,7 +44,7 @@ const PagedList = ({
     [cellPadding, renderItem],
   );
 
-  const refresh = () => {
+  const refreshList = () => {
     query.refresh();
     onRefresh?.();
   };
@@ -69,7 +69,7 @@ const PagedList = ({
         <View style={insetStyle}>
           {header}
           {hasRefreshFailed && (
-            <ErrorNotice error={query.error} onRetry={refresh} style={styles.refetchError} />
+            <ErrorNotice error={query.error} onRetry={refreshList} style={styles.refetchError} />
           )}
         </View>
       }
@@ -80,7 +80,7 @@ const PagedList = ({
       ListFooterComponentStyle={insetStyle}
       onEndReached={query.loadMore}
       onEndReachedThreshold={1}
-      refreshControl={<AppRefreshControl refreshing={query.isRefreshing} onRefresh={refresh} />}
+      refreshControl={<AppRefreshControl refreshing={query.isRefreshing} onRefresh={refreshList} />}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

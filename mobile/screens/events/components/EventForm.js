@@ -20,7 +20,7 @@ const EventForm = ({ title, mode, sourceEvent, city, draft, onSaved }) => {
     <FormScreen
       title={title}
       submitLabel={t(isEditing ? 'common.save' : 'events.form.publish')}
-      onSubmit={eventForm.submit}
+      onSubmit={eventForm.submitForm}
       isSubmitting={eventForm.isSaving || addressPin.isResolving}
       error={eventForm.error}
     >

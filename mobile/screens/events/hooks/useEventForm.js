@@ -60,7 +60,7 @@ export const useEventForm = ({ mode, sourceEvent, city, draft, onSaved }) => {
   });
   const addressPin = useAddressPin({ form, name: 'venue', city });
 
-  const submit = async () => {
+  const submitForm = async () => {
     if (await addressPin.resolvePin()) await form.handleSubmit(saveFields)();
   };
 
@@ -69,5 +69,5 @@ export const useEventForm = ({ mode, sourceEvent, city, draft, onSaved }) => {
       ? t('events.form.capacityBelowGoing', { goingCount: error.details.goingCount })
       : form.formState.errors.capacity?.message;
 
-  return { ...draftForm, form, addressPin, submit, error, capacityError };
+  return { ...draftForm, form, addressPin, submitForm, error, capacityError };
 };

@@ -27,7 +27,7 @@ export const useEventSubscription = (eventId) => {
       let refetchTimer = null;
 
       // The refetch covers the changes from before the subscription began.
-      const subscribe = () =>
+      const subscribeToEvent = () =>
         socket.emit('event:subscribe', { eventId }, () =>
           invalidateEvent(queryClient, eventId, { cancelRefetch: false }),
         );
@@ -41,13 +41,13 @@ export const useEventSubscription = (eventId) => {
       };
 
       updateSubscriberCount(eventId, 1);
-      socket.on('connect', subscribe);
+      socket.on('connect', subscribeToEvent);
       socket.on('rsvp:changed', scheduleRefetch);
-      if (socket.connected) subscribe();
+      if (socket.connected) subscribeToEvent();
 
       return () => {
         clearTimeout(refetchTimer);
-        socket.off('connect', subscribe);
+        socket.off('connect', subscribeToEvent);
         socket.off('rsvp:changed', scheduleRefetch);
         const isLastSubscriber = updateSubscriberCount(eventId, -1) === 0;
         if (isLastSubscriber && socket.connected) socket.emit('event:unsubscribe', { eventId });

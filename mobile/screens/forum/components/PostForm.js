@@ -17,19 +17,21 @@ const PostForm = ({ title, post, initialTitle, draft, onSaved }) => {
   const getLocalizedName = useLocalizedName();
   const user = useCurrentUser();
   const city = post?.city ?? user.city;
-  const { form, uploads, submit, isDraftRestored, discardDraft, isSaving, error } = usePostForm({
-    post,
-    initialTitle,
-    cityId: city.id,
-    draft,
-    onSaved,
-  });
+  const { form, uploads, submitForm, isDraftRestored, discardDraft, isSaving, error } = usePostForm(
+    {
+      post,
+      initialTitle,
+      cityId: city.id,
+      draft,
+      onSaved,
+    },
+  );
 
   return (
     <FormScreen
       title={title}
       submitLabel={t(post ? 'common.save' : 'forum.compose.publish')}
-      onSubmit={submit}
+      onSubmit={submitForm}
       isSubmitting={isSaving}
       error={error}
     >

@@ -30,12 +30,12 @@ export const usePostForm = ({ post, initialTitle, cityId, draft, onSaved }) => {
   });
   const { getValues, setValue, handleSubmit } = draftForm.form;
 
-  const submit = () => {
+  const submitForm = () => {
     // A tag that was typed but not confirmed still counts.
     setValue('tags', mergeTags(getValues('tags'), parseTags(getValues('tagText'))));
     setValue('tagText', '');
     return handleSubmit(saveFields)();
   };
 
-  return { ...draftForm, submit };
+  return { ...draftForm, submitForm };
 };

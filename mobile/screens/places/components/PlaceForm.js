@@ -25,7 +25,7 @@ const PlaceForm = ({ title, place, city, draft, onSaved }) => {
     <FormScreen
       title={title}
       submitLabel={t(place ? 'common.save' : 'places.form.submit')}
-      onSubmit={placeForm.submit}
+      onSubmit={placeForm.submitForm}
       isSubmitting={placeForm.isSaving || addressPin.isResolving}
       error={placeForm.error}
     >

@@ -32,7 +32,7 @@ export const usePlaceForm = ({ place, city, draft, onSaved }) => {
           update: (createdPlace) => updatePlace(createdPlace.id, body),
         });
 
-  const save = async (fields, mediaIds) => {
+  const savePlace = async (fields, mediaIds) => {
     const savedPlace = await sendPlace({ ...fields, mediaIds });
     storeSavedPlace(queryClient, savedPlace);
     return savedPlace;
@@ -43,7 +43,7 @@ export const usePlaceForm = ({ place, city, draft, onSaved }) => {
     draft,
     baseValues: toFormValues(place, city),
     media: place?.photos,
-    save,
+    save: savePlace,
     onSaved,
   });
   const addressPin = useAddressPin({ form, name: 'address', city });
@@ -55,7 +55,7 @@ export const usePlaceForm = ({ place, city, draft, onSaved }) => {
     form.setError('nameZh', { message: t('errors.fields.required') });
   };
 
-  const submit = async () => {
+  const submitForm = async () => {
     if (await addressPin.resolvePin()) await form.handleSubmit(saveFields, reportMissingName)();
   };
 
@@ -63,7 +63,7 @@ export const usePlaceForm = ({ place, city, draft, onSaved }) => {
     ...draftForm,
     form,
     addressPin,
-    submit,
+    submitForm,
     submitAsDistinct: form.handleSubmit((fields) =>
       saveFields({ ...fields, skipDuplicateCheck: true }),
     ),

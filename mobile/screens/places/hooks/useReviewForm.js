@@ -9,7 +9,7 @@ import { storeOwnReview } from './placeCache';
 export const useReviewForm = ({ placeId, review, draft, onSaved }) => {
   const queryClient = useQueryClient();
 
-  const save = async (fields, mediaIds) => {
+  const saveReview = async (fields, mediaIds) => {
     const savedReview = await saveOwnReview(placeId, { ...fields, mediaIds });
     storeOwnReview(queryClient, placeId, savedReview);
   };
@@ -19,7 +19,7 @@ export const useReviewForm = ({ placeId, review, draft, onSaved }) => {
     draft,
     baseValues: { rating: review?.rating ?? null, text: review?.text ?? '' },
     media: review?.photos,
-    save,
+    save: saveReview,
     onSaved,
   });
 };

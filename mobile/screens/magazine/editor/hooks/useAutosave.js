@@ -33,8 +33,8 @@ export const useAutosave = ({ values, draftState }, saving) => {
 
   useEffect(() => {
     if (!isDue) return undefined;
-    const save = () => mutate({ values, version: article.version });
-    const timer = setTimeout(save, isRetry ? RETRY_DELAY_MS : AUTOSAVE_DELAY_MS);
+    const sendValues = () => mutate({ values, version: article.version });
+    const timer = setTimeout(sendValues, isRetry ? RETRY_DELAY_MS : AUTOSAVE_DELAY_MS);
     return () => clearTimeout(timer);
   }, [isDue, isRetry, values, article.version, mutate]);
 
