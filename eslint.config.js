@@ -43,6 +43,19 @@ const SYNTAX_MISSING_IN_HERMES = [
   },
 ];
 
+// Testing Library and the browser accept these, so no test can catch them.
+const PROPS_IGNORED_ON_PHONES = [
+  {
+    selector:
+      "JSXOpeningElement[name.name=/^(ActivityIndicator|Image|Switch)$/] > JSXAttribute[name.name='aria-label']",
+    message: 'This component ignores aria-label on iOS and Android. Use accessibilityLabel.',
+  },
+  {
+    selector: "JSXOpeningElement[name.name=/Text$/] > JSXAttribute[name.name='aria-live']",
+    message: 'Text ignores aria-live on Android. Use accessibilityLiveRegion.',
+  },
+];
+
 export default defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', '**/.data/', '**/test-results/']),
   js.configs.recommended,
@@ -71,7 +84,7 @@ export default defineConfig([
     files: ['contract/**', 'mobile/**'],
     rules: {
       'no-restricted-properties': ['error', ...MISSING_IN_HERMES],
-      'no-restricted-syntax': ['error', ...SYNTAX_MISSING_IN_HERMES],
+      'no-restricted-syntax': ['error', ...SYNTAX_MISSING_IN_HERMES, ...PROPS_IGNORED_ON_PHONES],
     },
   },
   { files: ['contract/**'], rules: banWorkspaceImports(['server', 'mobile', 'dev']) },

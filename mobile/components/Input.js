@@ -1,7 +1,10 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { Platform, StyleSheet, TextInput } from 'react-native';
 
-import { colors, radii, sizes, spacing, typography } from '../constants/theme';
+import { colors, radii, sizes, spacing, typography, withAlpha } from '../constants/theme';
+
+// iOS makes the selection highlight translucent itself. Android draws `selectionColor` as given.
+const ANDROID_SELECTION_COLOR = withAlpha(colors.primary, 0.35);
 
 /** The themed text box. Inside a sheet, pass BottomSheetTextInput as `InputComponent`. */
 const Input = ({
@@ -20,7 +23,9 @@ const Input = ({
       multiline={multiline}
       keyboardAppearance="dark"
       placeholderTextColor={colors.textSecondary}
-      selectionColor={colors.primary}
+      selectionColor={Platform.OS === 'android' ? ANDROID_SELECTION_COLOR : colors.primary}
+      selectionHandleColor={colors.primary}
+      cursorColor={colors.primary}
       onFocus={(event) => {
         setIsFocused(true);
         onFocus?.(event);

@@ -10,7 +10,7 @@ const PagedListFooter = ({ query }) => {
   if (query.isFetchingNextPage) {
     return (
       <ActivityIndicator
-        aria-label={t('common.loading')}
+        accessibilityLabel={t('common.loading')}
         color={colors.primary}
         style={styles.footer}
       />

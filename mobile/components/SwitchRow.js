@@ -21,14 +21,14 @@ const SwitchRow = ({
       title={title}
       right={
         <Switch
-          aria-label={title}
+          accessibilityLabel={title}
           value={value}
           onValueChange={isBlocked ? showBlockReason : onValueChange}
           disabled={disabled}
           trackColor={TRACK_COLORS}
           thumbColor={colors.text}
           hitSlop={spacing.sm}
-          style={isBlocked && styles.blocked}
+          style={[styles.switch, isBlocked && styles.blocked]}
         />
       }
       {...rowProps}
@@ -37,6 +37,8 @@ const SwitchRow = ({
 };
 
 const styles = StyleSheet.create({
+  // On iOS, Switch sets `alignSelf: 'flex-start'`, which moves it to the top of the row.
+  switch: { alignSelf: 'center' },
   blocked: { opacity: opacities.disabled },
 });
 

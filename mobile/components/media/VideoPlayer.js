@@ -41,7 +41,11 @@ const VideoPlayer = ({ media, onStop }) => {
       {!hasFirstFrame && (
         <View style={[StyleSheet.absoluteFill, styles.loading]}>
           <Thumbnail media={media} style={[StyleSheet.absoluteFill, styles.poster]} />
-          <ActivityIndicator size="large" color={colors.text} aria-label={t('common.loading')} />
+          <ActivityIndicator
+            size="large"
+            color={colors.text}
+            accessibilityLabel={t('common.loading')}
+          />
         </View>
       )}
     </View>

@@ -5,6 +5,8 @@ import { buildPost, buildUser } from '@guzhi/dev/fakeServer/factories';
 import { buildReply } from '@guzhi/dev/fakeServer/forumFactories';
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
+import { TextInput } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { navigationRef } from '../../navigation/navigationRef';
 import { renderScreen } from '../../test/renderApp';
@@ -115,6 +117,15 @@ describe('Post Detail replies', () => {
 
     await screen.findByText('Thank you');
     expect(replies[1].parentId).toBe(replies[0].id);
+  });
+
+  it('reopens the keyboard on Reply when the composer already has focus', async () => {
+    await renderPost({}, [{ author: buildUser({ displayName: 'Lin' }) }]);
+    TextInput.prototype.isFocused.mockReturnValueOnce(true);
+
+    await pressButton('Reply to Lin');
+
+    expect(KeyboardController.setFocusTo).toHaveBeenCalledWith('current');
   });
 
   it('keeps the typed text when sending fails', async () => {

@@ -48,6 +48,12 @@ describe('notification settings', () => {
     expect(Object.keys(en.settings.notifications.kinds)).toEqual(NOTIFICATION_KINDS);
   });
 
+  test('centres a switch in its row', async () => {
+    await renderScreen('NotificationSettings');
+
+    expect(await findSwitch('Replies')).toHaveStyle({ alignSelf: 'center' });
+  });
+
   test('sends only the changed kind and channel', async () => {
     const { server } = await renderScreen('NotificationSettings');
     await pressByRole('tab', 'By e-mail');

@@ -11,7 +11,11 @@ const LoadingUserScreen = () => {
   const { t } = useTranslation();
   const query = useCurrentUserQuery({ enabled: false });
   const spinner = (
-    <ActivityIndicator size="large" color={colors.primary} aria-label={t('common.loading')} />
+    <ActivityIndicator
+      size="large"
+      color={colors.primary}
+      accessibilityLabel={t('common.loading')}
+    />
   );
 
   return (

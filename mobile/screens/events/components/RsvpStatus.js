@@ -28,7 +28,12 @@ const RsvpStatus = ({ event, isSignUpClosed, onCancel }) => {
   return (
     <View style={styles.row}>
       <Icon name={icon} size={24} color={color} />
-      <AppText variant="subheading" color={color} aria-live="polite" style={styles.status}>
+      <AppText
+        variant="subheading"
+        color={color}
+        accessibilityLiveRegion="polite"
+        style={styles.status}
+      >
         {t(`events.rsvp.${rsvpState}.status`, { position: waitlistPosition })}
       </AppText>
       <Button

@@ -2,6 +2,7 @@ import { useImperativeHandle, useRef } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import AppText from '../../../components/AppText';
 import ErrorNotice from '../../../components/ErrorNotice';
@@ -34,7 +35,9 @@ const ReplyComposer = ({ ref, postId, draft, onCreated }) => {
       setParent(reply.id, authorName);
       // Threads are one level deep, so only a mention shows which nested reply is meant.
       if (reply.parentId && isEmpty) onChange(`@${authorName} `);
-      inputRef.current.focus();
+      // Android's Back hides the keyboard and keeps the focus, after which focus() does nothing.
+      if (inputRef.current.isFocused()) KeyboardController.setFocusTo('current');
+      else inputRef.current.focus();
     },
   }));
 
