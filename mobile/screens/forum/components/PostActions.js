@@ -14,7 +14,7 @@ const SHARE_TITLE_LENGTH = 40;
 const PostActions = ({ post, hasFullBody }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id, authorId, author, status, title, body, isResolved } = post;
+  const { id, authorId, author, title, body, isResolved } = post;
   const resolution = useResolvePost(id);
   const deletion = useDeletePost(id);
 
@@ -65,7 +65,7 @@ const PostActions = ({ post, hasFullBody }) => {
         target={{ type: 'post', id, title: title ?? truncateText(body, SHARE_TITLE_LENGTH) }}
       />
       <ContentMenu
-        target={{ type: 'post', id, authorId, authorName: author.displayName, status }}
+        target={{ type: 'post', id, authorId, authorName: author.displayName }}
         actions={[hasFullBody && copyAction]}
         ownActions={ownActions}
       />

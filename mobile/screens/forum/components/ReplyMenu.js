@@ -11,7 +11,7 @@ import { useDeleteReply } from '../hooks/useReplyMutations';
 const ReplyMenu = ({ reply, canPin, isPinned }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id, postId, authorId, author, status, body } = reply;
+  const { id, postId, authorId, author, body } = reply;
   const resolution = useResolvePost(postId);
   const deletion = useDeleteReply();
 
@@ -55,7 +55,7 @@ const ReplyMenu = ({ reply, canPin, isPinned }) => {
 
   return (
     <ContentMenu
-      target={{ type: 'reply', id, authorId, authorName: author.displayName, status }}
+      target={{ type: 'reply', id, authorId, authorName: author.displayName }}
       actions={actions}
       ownActions={ownActions}
       label={t('forum.replies.menu', { name: getDisplayName(author, t) })}

@@ -9,7 +9,7 @@ const PlaceHeaderActions = ({ place }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const getLocalizedName = useLocalizedName();
-  const { id, createdBy, status, canEdit } = place;
+  const { id, createdBy, canEdit } = place;
 
   const editAction = {
     label: t('places.edit'),
@@ -22,7 +22,7 @@ const PlaceHeaderActions = ({ place }) => {
     <>
       <DetailActions target={{ type: 'place', id, title: getLocalizedName(place) }} />
       <ContentMenu
-        target={{ type: 'place', id, authorId: createdBy, status }}
+        target={{ type: 'place', id, authorId: createdBy }}
         actions={[canEdit && editAction]}
       />
     </>

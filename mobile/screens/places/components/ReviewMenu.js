@@ -6,7 +6,7 @@ import { copyText } from '../../../utils/clipboard';
 import { getDisplayName } from '../../../utils/users';
 import { useDeleteReview } from '../hooks/useReviews';
 
-const ReviewMenu = ({ review: { id, placeId, authorId, author, status, text } }) => {
+const ReviewMenu = ({ review: { id, placeId, authorId, author, text } }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const deletion = useDeleteReview(placeId);
@@ -34,7 +34,7 @@ const ReviewMenu = ({ review: { id, placeId, authorId, author, status, text } })
 
   return (
     <ContentMenu
-      target={{ type: 'review', id, authorId, authorName: author.displayName, status }}
+      target={{ type: 'review', id, authorId, authorName: author.displayName }}
       actions={[
         { label: t('common.copyText'), icon: 'copy-outline', onPress: () => copyText(text) },
       ]}
