@@ -83,7 +83,7 @@ test('a double tap on Publish creates one post', async () => {
   expect(await getFeed(author)).toHaveLength(1);
 });
 
-test('check 5: a post with a 2-minute video and 2 tags plays inline in the feed', async () => {
+test('check 5: a published 2-minute video with 2 tags plays inline in the feed', async () => {
   const author = await createUser();
   const app = await startPost(author, 'Sunset at the lake');
   await attachVideo(app, createPickedVideo(120));

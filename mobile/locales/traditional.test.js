@@ -72,6 +72,8 @@ describe('the Traditional interface', () => {
       nameZh: '首尔',
       nameZhHant: '首爾',
       region: null,
+      regionZh: null,
+      regionZhHant: null,
       countryCode: 'KR',
     });
 
