@@ -1,6 +1,6 @@
+import { once } from 'node:events';
 import { truncate, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { finished } from 'node:stream/promises';
 
 import { MAX_VIDEO_BYTES } from '@guzhi/contract/limits';
 import { createS3Storage } from '@guzhi/server/src/adapters/s3Storage.js';
@@ -33,6 +33,15 @@ afterAll(s3Proxy.stop);
 describe('the adapter', () => {
   const storage = createS3Storage(settings);
 
+  const storeLargeFile = async (key) => {
+    const sourcePath = path.join(cluster.directory, key);
+    await writeFile(sourcePath, '');
+    await truncate(sourcePath, MAX_VIDEO_BYTES);
+    await storage.writeFile(key, sourcePath);
+  };
+
+  const countBytes = (stream) => stream.reduce((byteCount, chunk) => byteCount + chunk.length, 0);
+
   defineStorageTests(storage);
 
   test('rejects a lookup with a wrong secret, and does not report a missing key', async () => {
@@ -42,19 +51,31 @@ describe('the adapter', () => {
   });
 
   test('writes and reads a video of the maximum size without buffering it', async () => {
-    const sourcePath = path.join(cluster.directory, 'large.mp4');
-    await writeFile(sourcePath, '');
-    await truncate(sourcePath, MAX_VIDEO_BYTES);
-    let readByteCount = 0;
-
     const growthBytes = await measurePeakGrowth(process.memoryUsage.rss, async () => {
-      await storage.writeFile('large.mp4', sourcePath);
-      const stream = await storage.openReadStream('large.mp4');
-      await finished(stream.on('data', (chunk) => (readByteCount += chunk.length)));
+      await storeLargeFile('large.mp4');
+      expect(await countBytes(await storage.openReadStream('large.mp4'))).toBe(MAX_VIDEO_BYTES);
     });
 
-    expect(readByteCount).toBe(MAX_VIDEO_BYTES);
     expect(growthBytes).toBeLessThan(MAX_VIDEO_BYTES / 2);
+  });
+
+  test('fails a read whose connection hangs after the response headers', async () => {
+    await storeLargeFile('hung.mp4');
+    const proxiedStorage = createS3Storage(server.config.s3);
+    const stream = await proxiedStorage.openReadStream('hung.mp4');
+
+    s3Proxy.hangConnections();
+
+    await expect(countBytes(stream)).rejects.toThrow('aborted');
+  });
+
+  test('completes a read whose reader pauses past the idle timeout', async () => {
+    await storeLargeFile('paused.mp4');
+    const stream = await storage.openReadStream('paused.mp4');
+
+    await once(stream.socket, 'timeout');
+
+    expect(await countBytes(stream)).toBe(MAX_VIDEO_BYTES);
   });
 });
 

@@ -7,28 +7,33 @@ import { pipeline } from 'node:stream/promises';
 import { AwsClient } from 'aws4fetch';
 import { getMimeType } from 'hono/utils/mime';
 
-// Below the app's request timeout, so that the app hears about a storage failure.
+// Below the app's request timeout, so that the app receives the 503.
 const IDLE_TIMEOUT_MS = 10_000;
 
 // The log keeps an error's code and drops its message.
 const createS3Error = (code, message) => Object.assign(new Error(message), { code });
 
+/** Listens on the socket, because a request emits only its first timeout. */
+const abortWhenIdle = (request, socket) => {
+  let response;
+  const handleTimeout = () => {
+    // With unread bytes it is the reader that is idle, as a paused video player is.
+    if (response?.readableLength > 0) return socket.setTimeout(IDLE_TIMEOUT_MS);
+    const message = `S3 ${request.method} was idle for ${IDLE_TIMEOUT_MS} ms`;
+    request.destroy(createS3Error('ETIMEDOUT', message));
+  };
+  socket.on('timeout', handleTimeout);
+  request.once('response', (stream) => (response = stream));
+  request.once('close', () => socket.off('timeout', handleTimeout));
+};
+
 /** Uses `node:http`, because `fetch` has no idle timeout. Resolves to the response stream. */
 const sendRequest = ({ url, method, headers }, sourcePath) =>
   new Promise((resolve, reject) => {
     const options = { method, headers: Object.fromEntries(headers), timeout: IDLE_TIMEOUT_MS };
-    const request = (url.startsWith('https:') ? https : http).request(url, options);
+    const request = (url.startsWith('https:') ? https : http).request(url, options, resolve);
     request.on('error', reject);
-    request.on('timeout', () => {
-      request.destroy(
-        createS3Error('ETIMEDOUT', `S3 ${method} was idle for ${IDLE_TIMEOUT_MS} ms`),
-      );
-    });
-    request.on('response', (response) => {
-      // From here the reader sets the rate, and a paused video player reads nothing.
-      request.setTimeout(0);
-      resolve(response);
-    });
+    request.once('socket', (socket) => abortWhenIdle(request, socket));
     if (sourcePath) pipeline(createReadStream(sourcePath), request).catch(reject);
     else request.end();
   });
