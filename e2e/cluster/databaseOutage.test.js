@@ -72,10 +72,10 @@ describe.each([
     expect(await listReplies()).toEqual([{ id }]);
   });
 
-  test('reconnects its clients and receives the events of another process afterwards', async () => {
+  test("receives another process's events once it has forced a reconnection", async () => {
+    // First, so that the outage cannot interrupt the session check that follows the handshake.
+    const oldSocket = await connectTestSocket(server, (await createTestUser(server)).token);
     const { event, host, viewer } = await createEventFixture(server);
-    const oldSocket = await connectTestSocket(server, host.token);
-    await oldSocket.emitWithAck('event:subscribe', { eventId: event.id });
 
     startOutage();
     databaseProxy.restore();

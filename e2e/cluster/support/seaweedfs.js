@@ -1,11 +1,11 @@
 import { spawn } from 'node:child_process';
-import { randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { findFreePort } from '@guzhi/dev/server/network.js';
 import { createS3Storage } from '@guzhi/server/src/adapters/s3Storage.js';
 import { afterAll, vi } from 'vitest';
 
@@ -24,12 +24,18 @@ const FIXED_ARGUMENTS = [
   '-s3.port.iceberg=0',
 ];
 
+// Below the ephemeral range, where another test's server could take a port before SeaweedFS does.
 const buildPortArguments = async () => {
-  const servers = PORT_OPTIONS.map(() => createServer().listen(0, '127.0.0.1'));
-  await Promise.all(servers.map((server) => once(server, 'listening')));
-  const ports = servers.map((server) => server.address().port);
-  await Promise.all(servers.map((server) => once(server.close(), 'close')));
+  const firstPort = randomInt(20_000, 30_000);
+  const ports = await Promise.all(PORT_OPTIONS.map((_, index) => findFreePort(firstPort + index)));
   return new Map(PORT_OPTIONS.map((option, index) => [option, ports[index]]));
+};
+
+// The first write creates the bucket. The second can block for 15 s while SeaweedFS adds volumes.
+const probeStorage = async (settings) => {
+  const storage = createS3Storage(settings);
+  await storage.writeFile('first-probe.js', import.meta.filename);
+  await storage.writeFile('second-probe.js', import.meta.filename);
 };
 
 /** Runs SeaweedFS on loopback until the end of the test file. Resolves to its S3 settings. */
@@ -75,11 +81,7 @@ export const startSeaweedfs = async () => {
     }
   });
 
-  // The first write creates the bucket.
-  await vi.waitFor(() => createS3Storage(settings).writeFile('probe.js', import.meta.filename), {
-    timeout: 120_000,
-    interval: 250,
-  });
+  await vi.waitFor(() => probeStorage(settings), { timeout: 120_000, interval: 250 });
   return settings;
 };
 
