@@ -45,7 +45,7 @@ export const updateNotificationSettingsSchema = z.partialRecord(
  * excerpt of the reply, announcement or moderator's note, and `reason` is that of a hide or a
  * suspension. The socket's `notification:created` adds `isPushEnabled`.
  */
-export const notificationSchema = z
+const notificationSchema = z
   .object({
     id: idSchema,
     type: z.enum(Object.keys(NOTIFICATION_KIND_BY_TYPE)),

@@ -76,7 +76,7 @@ const markerShape = {
   lng: z.number(),
 };
 
-export const placeMarkerSchema = z.object(markerShape).meta({ id: 'PlaceMarker' });
+const placeMarkerSchema = z.object(markerShape).meta({ id: 'PlaceMarker' });
 
 export const markerListSchema = z.object({
   items: z.array(placeMarkerSchema),

@@ -7,12 +7,12 @@ export const startWorker = async ({ config, adapters }) => {
   if (config.jobConcurrency === 0) throw new Error('JOB_CONCURRENCY (0) must be >= 1 for a worker');
   await checkDatabase(adapters.db);
 
-  const socketPublisher = await startSocketPublisher({ config, ...adapters });
-  const jobRunner = startJobRunner({ config, ...adapters, io: socketPublisher.io });
+  const { io, closePublisher } = await startSocketPublisher({ config, ...adapters });
+  const jobRunner = startJobRunner({ config, ...adapters, io });
 
   const stop = async () => {
     await jobRunner.stop();
-    await socketPublisher.close();
+    await closePublisher();
     await adapters.db.$client.end();
   };
   return { stop };

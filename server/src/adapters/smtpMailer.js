@@ -1,6 +1,6 @@
 import nodemailer from 'nodemailer';
 
-// Well below the app's request timeout, so that a sign-in hears about an SMTP failure.
+// Well below the app's request timeout, so that the app receives the 503.
 const SMTP_TIMEOUT_MS = 5000;
 
 export const createSmtpMailer = ({ smtpUrl, mailFrom }) => {

@@ -14,7 +14,7 @@ export const createPool = (
   const pool = new pg.Pool({
     connectionString: config.databaseUrl,
     connectionTimeoutMillis: timeoutMs,
-    // The first ends this process's wait, and the second ends the database's work.
+    // `query_timeout` ends this process's wait, and `statement_timeout` the database's work.
     query_timeout: timeoutMs,
     statement_timeout: timeoutMs,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,

@@ -47,9 +47,9 @@ export const startSocketServer = async (context) => {
 export const startSocketPublisher = async (context) => {
   const io = new Server();
   const { closePools } = await startSocketAdapter(context, io);
-  const close = async () => {
+  const closePublisher = async () => {
     io.of('/').adapter.close();
     await closePools();
   };
-  return { io, close };
+  return { io, closePublisher };
 };
