@@ -66,7 +66,7 @@ test.describe('on a phone in Shanghai', { tag: '@english-only' }, () => {
     await pressButton(page, 'Confirm pin');
     await pressButton(page, 'Publish');
 
-    await expect(getVisibleText(page, 'Sat, Jul 18 · 7:00 PM – 9:00 PM')).toBeVisible();
+    await expect(getVisibleText(page, 'Sat, Jul 18, 2099 · 7:00 PM – 9:00 PM')).toBeVisible();
     await expect(getVisibleText(page, 'Toronto time')).toBeVisible();
     const { items } = await requireSuccess(host.api.get('/events?going=true'));
     expect(items).toMatchObject([{ startAt: '2099-07-18T23:00:00.000Z' }]);

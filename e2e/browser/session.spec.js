@@ -2,6 +2,7 @@ import { findSignInCode } from '@guzhi/dev/smtpCatcher.js';
 
 import { createEmail, getMails } from '../support/backend.js';
 import { expect, test } from './support/fixtures.js';
+import { pressButton } from './support/locators.js';
 
 test('shows the screens from Welcome to an empty Home', async ({
   page,
@@ -27,7 +28,7 @@ test('shows the screens from Welcome to an empty Home', async ({
   await captureScreen('city-picker');
 
   await page.getByPlaceholder(t('cities.searchPlaceholder')).fill('wengehua');
-  await page.getByRole('button', { name: /^(Vancouver|温哥华|溫哥華).+British Columbia/ }).click();
+  await pressButton(page, /^(Vancouver|温哥华|溫哥華).+(British Columbia|不列[颠顛])/);
   await page.getByText(t('onboarding.interests.hiking')).click();
   await captureScreen('onboarding');
 
