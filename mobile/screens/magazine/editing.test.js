@@ -161,6 +161,30 @@ describe('a newer version on the server', () => {
   });
 });
 
+describe('a draft that another editor deleted', () => {
+  test.each(['Back', 'Publish'])('is saved as a new draft on %s', async (buttonName) => {
+    const { server } = await openEditor(buildDraft());
+    server.records.articles.pop();
+
+    await fillField('English text', 'Local text');
+    await pressButton(buttonName);
+
+    await screen.findByText(i18n.t('magazine.editor.recreated'));
+    expect(server.records.articles).toMatchObject([{ bodyEn: 'Local text', status: 'draft' }]);
+  });
+
+  test('is recreated only once', async () => {
+    const { server } = await openEditor(buildDraft());
+    server.records.articles.pop();
+    await fillField('English text', 'First text');
+    await screen.findByText(i18n.t('magazine.editor.recreated'));
+
+    await fillField('English text', 'Second text');
+
+    await waitFor(() => expect(server.records.articles).toMatchObject([{ bodyEn: 'Second text' }]));
+  });
+});
+
 describe('actions', () => {
   test('shows the missing language and cover instead of publishing', async () => {
     await openEditor(buildDraft({ bodyZh: '', cover: null }));

@@ -31,7 +31,7 @@ const ArticleEditor = ({ title, initialState }) => {
   const articleForm = useArticleForm(initialState);
   const saving = useArticleSaving(initialState.article, articleForm);
   const saveState = useAutosave(articleForm, saving);
-  const { article, conflict, resolveConflict, saveMutation } = saving;
+  const { article, conflict, resolveConflict, saveMutation, saveError } = saving;
   const { publish, isPublishing, coverError } = usePublishing(
     articleForm,
     saveMutation,
@@ -71,7 +71,7 @@ const ArticleEditor = ({ title, initialState }) => {
       )}
       onSubmit={publish}
       isSubmitting={isPublishing}
-      error={saveMutation.error?.code === 'edit_conflict' ? null : saveMutation.error}
+      error={saveError}
     >
       {isPreviewing ? (
         <EditorPreview article={article} {...contentProps} />

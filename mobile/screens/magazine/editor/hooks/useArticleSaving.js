@@ -10,6 +10,7 @@ import { compareVersions } from '../articleFields';
 import { useArticleDraft } from './useArticleDraft';
 
 const FIRST_VERSION = 1;
+const HANDLED_ERROR_CODES = ['edit_conflict', 'not_found'];
 
 /**
  * Sends the form to the server. `article` is the server's version that the form is based on.
@@ -37,17 +38,37 @@ export const useArticleSaving = (initialArticle, articleForm) => {
     cacheSavedArticle(queryClient, serverArticle);
   };
 
-  const sendForm = async (status, [coverId = null]) => {
+  const createOnce = (body) =>
+    draft.submit({
+      create: (config) => createArticle(body, config),
+      update: ({ id }) => updateArticle(id, { ...body, version: FIRST_VERSION }),
+    });
+
+  // The server deletes a draft's images with it, so only a cover picked since then still exists.
+  const recreateDeletedDraft = async (body) => {
+    const coverId = body.coverId === baseRef.current.cover?.id ? null : body.coverId;
+    const newDraft = await createOnce({ ...body, coverId, status: 'draft' });
+    setField('cover', newDraft.cover);
+    setBase(newDraft);
+    showToast(t('magazine.editor.recreated'), 'info');
+  };
+
+  const updateBase = async (body) => {
     const { id, version } = baseRef.current;
+    try {
+      return await updateArticle(id, { ...body, version });
+    } catch (error) {
+      if (error.code === 'not_found') await recreateDeletedDraft(body);
+      // The request still fails, so that a recreated draft is not reported as published.
+      throw error;
+    }
+  };
+
+  const sendForm = async (status, [coverId = null]) => {
     const { city, ...texts } = form.getValues();
     const body = { ...texts, cityId: city?.id ?? null, coverId, status };
     try {
-      if (id) return await updateArticle(id, { ...body, version });
-      return await draft.submit({
-        create: (config) => createArticle(body, config),
-        update: (createdArticle) =>
-          updateArticle(createdArticle.id, { ...body, version: FIRST_VERSION }),
-      });
+      return await (baseRef.current.id ? updateBase(body) : createOnce(body));
     } catch (error) {
       if (!isClientError(error)) {
         unconfirmedRef.current ??= { ...texts, city, cover: { id: coverId } };
@@ -101,6 +122,7 @@ export const useArticleSaving = (initialArticle, articleForm) => {
     conflict,
     resolveConflict: (chosenValues) => mergeVersion(conflict, chosenValues),
     saveMutation,
+    saveError: HANDLED_ERROR_CODES.includes(saveMutation.error?.code) ? null : saveMutation.error,
     deleteMutation,
   };
 };
