@@ -18,7 +18,7 @@ const Sheet = ({ isOpen, onClose, title, children }) => {
   const isPresentedRef = useRef(false);
 
   useEffect(() => {
-    // dismiss() on a modal that is not presented makes the next present() do nothing.
+    // Dismiss only a presented sheet, or the library ignores the following present().
     if (!isOpen && !isPresentedRef.current) return;
     isPresentedRef.current = isOpen;
     if (isOpen) {

@@ -1,16 +1,25 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import ConfirmSheet from './ConfirmSheet';
 
-/** Asks before the user leaves a form that has changes and keeps no draft. */
-const UnsavedChangesGuard = ({ hasChanges }) => {
+/**
+ * Asks before the user leaves a form that has changes and keeps no draft. Once `isSaved`, it leaves
+ * the form: by `onLeave`, or by going back.
+ */
+const UnsavedChangesGuard = ({ hasChanges, isSaved, onLeave }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
 
-  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(hasChanges && !isSaved, ({ data }) => setBlockedAction(data.action));
+
+  // An effect runs after the render that stops preventing removal. A mutation callback runs before.
+  const leaveForm = useEffectEvent(onLeave ?? navigation.goBack);
+  useEffect(() => {
+    if (isSaved) leaveForm();
+  }, [isSaved]);
 
   return (
     <ConfirmSheet

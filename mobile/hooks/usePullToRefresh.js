@@ -7,12 +7,12 @@ export const usePullToRefresh = (refetch) => {
   const [isRefetching, setIsRefetching] = useState(false);
   const isOffline = useIsOffline();
 
-  const refresh = async () => {
+  const trackRefetch = async () => {
     setIsRefetching(true);
     await refetch();
     setIsRefetching(false);
   };
 
   // An offline refetch stays pending until the device reconnects.
-  return { refresh, isRefreshing: isRefetching && !isOffline };
+  return { refresh: trackRefetch, isRefreshing: isRefetching && !isOffline };
 };

@@ -1,5 +1,4 @@
 import { acceptContactSchema } from '@guzhi/contract/contacts';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import FormScreen from '../../components/FormScreen';
@@ -12,14 +11,10 @@ import { useContactForm } from './hooks/useContactForm';
 const AcceptContactScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const { id, user } = route.params;
-  const { control, hasChanges, isSaved, screenProps } = useContactForm({
+  const { control, guardProps, screenProps } = useContactForm({
     schema: acceptContactSchema,
     save: (details) => acceptContact(id, details),
   });
-
-  useEffect(() => {
-    if (isSaved) navigation.popTo('Contacts', { state: 'accepted' });
-  }, [isSaved, navigation]);
 
   return (
     <FormScreen
@@ -32,7 +27,10 @@ const AcceptContactScreen = ({ navigation, route }) => {
         control={control}
         privacyText={t('contacts.accept.privacy', { name: user.displayName })}
       />
-      <UnsavedChangesGuard hasChanges={hasChanges} />
+      <UnsavedChangesGuard
+        {...guardProps}
+        onLeave={() => navigation.popTo('Contacts', { state: 'accepted' })}
+      />
     </FormScreen>
   );
 };

@@ -1,6 +1,5 @@
 import { requestContactSchema } from '@guzhi/contract/contacts';
 import { MAX_LENGTH } from '@guzhi/contract/limits';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import FormScreen from '../../components/FormScreen';
@@ -11,18 +10,14 @@ import ContactPartner from './components/ContactPartner';
 import DetailFields from './components/DetailFields';
 import { useContactForm } from './hooks/useContactForm';
 
-const RequestContactScreen = ({ navigation, route }) => {
+const RequestContactScreen = ({ route }) => {
   const { t } = useTranslation();
   const { user } = route.params;
-  const { control, hasChanges, isSaved, screenProps } = useContactForm({
+  const { control, guardProps, screenProps } = useContactForm({
     schema: requestContactSchema,
     otherValues: { recipientId: user.id, note: '' },
     save: requestContact,
   });
-
-  useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
 
   return (
     <FormScreen
@@ -44,7 +39,7 @@ const RequestContactScreen = ({ navigation, route }) => {
         control={control}
         privacyText={t('contacts.request.privacy', { name: user.displayName })}
       />
-      <UnsavedChangesGuard hasChanges={hasChanges} />
+      <UnsavedChangesGuard {...guardProps} />
     </FormScreen>
   );
 };

@@ -1,6 +1,5 @@
 import { createAnnouncementSchema } from '@guzhi/contract/events';
 import { MAX_LENGTH, RATE_LIMITS } from '@guzhi/contract/limits';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import FormScreen from '../../components/FormScreen';
@@ -11,17 +10,12 @@ import { useZodForm } from '../../hooks/useZodForm';
 import { showToast } from '../../utils/toast';
 import { useSendAnnouncement } from './hooks/useHostMutations';
 
-const EventAnnouncementScreen = ({ navigation, route }) => {
+const EventAnnouncementScreen = ({ route }) => {
   const { t } = useTranslation();
   const { control, formState, handleSubmit } = useZodForm(createAnnouncementSchema, {
     defaultValues: { text: '' },
   });
   const { mutate, isPending, isSuccess, error } = useSendAnnouncement(route.params.id);
-
-  // Leave only after the render that turns the guard off.
-  useEffect(() => {
-    if (isSuccess) navigation.goBack();
-  }, [isSuccess, navigation]);
 
   const sendAnnouncement = (fields) =>
     mutate(fields, { onSuccess: () => showToast(t('events.announcements.sent')) });
@@ -49,7 +43,7 @@ const EventAnnouncementScreen = ({ navigation, route }) => {
         minHeight={160}
         autoFocus
       />
-      <UnsavedChangesGuard hasChanges={formState.isDirty && !isSuccess} />
+      <UnsavedChangesGuard hasChanges={formState.isDirty} isSaved={isSuccess} />
     </FormScreen>
   );
 };

@@ -1,6 +1,5 @@
 import { MAX_LENGTH } from '@guzhi/contract/limits';
 import { updateReplySchema } from '@guzhi/contract/posts';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import FormScreen from '../../components/FormScreen';
@@ -10,18 +9,13 @@ import { useZodForm } from '../../hooks/useZodForm';
 import { showToast } from '../../utils/toast';
 import { useUpdateReply } from './hooks/useReplyMutations';
 
-const EditReplyScreen = ({ navigation, route }) => {
+const EditReplyScreen = ({ route }) => {
   const { t } = useTranslation();
   const { id, body } = route.params;
   const { control, formState, handleSubmit } = useZodForm(updateReplySchema, {
     defaultValues: { body },
   });
   const { mutate, isPending, isSuccess, error } = useUpdateReply(id);
-
-  // Leave only after the render that turns the guard off.
-  useEffect(() => {
-    if (isSuccess) navigation.goBack();
-  }, [isSuccess, navigation]);
 
   const saveReply = (fields) =>
     mutate(fields, { onSuccess: () => showToast(t('forum.replies.updated')) });
@@ -43,7 +37,7 @@ const EditReplyScreen = ({ navigation, route }) => {
         minHeight={200}
         autoFocus
       />
-      <UnsavedChangesGuard hasChanges={formState.isDirty && !isSuccess} />
+      <UnsavedChangesGuard hasChanges={formState.isDirty} isSaved={isSuccess} />
     </FormScreen>
   );
 };

@@ -19,7 +19,7 @@ import { useActionMutationOptions } from './hooks/useActionMutationOptions';
 const ModerationActionScreen = ({ route }) => {
   const { t } = useTranslation();
   const { item, action } = route.params;
-  const { control, hasUnsentNote, formScreenProps } = useNoteForm({
+  const { control, guardProps, formScreenProps } = useNoteForm({
     schema: actionFormSchema,
     defaultValues: {
       reason: item.defaultReason,
@@ -52,7 +52,7 @@ const ModerationActionScreen = ({ route }) => {
         multiline
         minHeight={88}
       />
-      <UnsavedChangesGuard hasChanges={hasUnsentNote} />
+      <UnsavedChangesGuard {...guardProps} />
     </FormScreen>
   );
 };

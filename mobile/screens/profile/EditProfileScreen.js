@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -12,7 +12,7 @@ import { useProfileForm } from '../onboarding/hooks/useProfileForm';
 
 const EVERY_QUERY_KEY = [];
 
-const EditProfileScreen = ({ navigation }) => {
+const EditProfileScreen = () => {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const [isSaved, setIsSaved] = useState(false);
@@ -27,10 +27,6 @@ const EditProfileScreen = ({ navigation }) => {
   });
   const { isDirty } = useFormState({ control });
 
-  useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
-
   return (
     <FormScreen
       title={t('profile.edit')}
@@ -40,7 +36,7 @@ const EditProfileScreen = ({ navigation }) => {
       error={error}
     >
       <ProfileFields control={control} avatarUploads={avatarUploads} />
-      <UnsavedChangesGuard hasChanges={(isDirty || avatarUploads.isDirty) && !isSaved} />
+      <UnsavedChangesGuard hasChanges={isDirty || avatarUploads.isDirty} isSaved={isSaved} />
     </FormScreen>
   );
 };

@@ -10,7 +10,7 @@ import { useAppealForm } from './hooks/useDecisions';
 const AppealScreen = ({ route }) => {
   const { t } = useTranslation();
   const { decision } = route.params;
-  const { control, hasUnsentNote, formScreenProps } = useAppealForm(decision.id);
+  const { control, guardProps, formScreenProps } = useAppealForm(decision.id);
 
   return (
     <FormScreen
@@ -29,7 +29,7 @@ const AppealScreen = ({ route }) => {
         multiline
         minHeight={140}
       />
-      <UnsavedChangesGuard hasChanges={hasUnsentNote} />
+      <UnsavedChangesGuard {...guardProps} />
     </FormScreen>
   );
 };

@@ -15,7 +15,7 @@ const ReportScreen = ({ route }) => {
   const { t } = useTranslation();
   const { target } = route.params;
   const [shouldBlock, setShouldBlock] = useState(false);
-  const { control, hasUnsentNote, formScreenProps } = useReportForm(target, { shouldBlock });
+  const { control, guardProps, formScreenProps } = useReportForm(target, { shouldBlock });
 
   return (
     <FormScreen
@@ -45,7 +45,7 @@ const ReportScreen = ({ route }) => {
           />
         </RowGroup>
       )}
-      <UnsavedChangesGuard hasChanges={hasUnsentNote} />
+      <UnsavedChangesGuard {...guardProps} />
     </FormScreen>
   );
 };

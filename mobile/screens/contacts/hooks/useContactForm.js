@@ -38,8 +38,7 @@ export const useContactForm = ({ schema, otherValues, save }) => {
 
   return {
     control,
-    hasChanges: isEdited && !isSuccess,
-    isSaved: isSuccess,
+    guardProps: { hasChanges: isEdited, isSaved: isSuccess },
     screenProps: {
       onSubmit: handleSubmit((fields) => mutate(fields)),
       isSubmitting: isPending,
