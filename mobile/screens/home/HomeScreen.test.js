@@ -1,3 +1,4 @@
+import { buildArticle } from '@guzhi/dev/fakeServer/articleFactories';
 import { createFakeServer } from '@guzhi/dev/fakeServer/createFakeServer';
 import { buildPost } from '@guzhi/dev/fakeServer/factories';
 import { fireEventAsync, screen } from '@testing-library/react-native';
@@ -25,6 +26,13 @@ test('opens Compose from the empty-city prompt', async () => {
   await pressButton('Write the first post');
 
   expect(navigationRef.getCurrentRoute().name).toBe('ComposePost');
+});
+
+test('shows the article in a city without posts', async () => {
+  const article = buildArticle();
+  await renderApp({ server: createFakeServer({ records: { articles: [article] } }) });
+
+  expect(await screen.findByText(article.titleEn)).toBeOnTheScreen();
 });
 
 test('loads the posts on a retry after a timeout', async () => {

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import EmptyState from '../../../components/EmptyState';
 import SectionHeader from '../../../components/SectionHeader';
 import { spacing } from '../../../constants/theme';
 import PostCard from '../../forum/components/PostCard';
@@ -10,20 +9,6 @@ import PostCard from '../../forum/components/PostCard';
 const NewestPosts = ({ posts }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-
-  if (posts.length === 0) {
-    return (
-      <EmptyState
-        icon="chatbubbles-outline"
-        title={t('home.emptyTitle')}
-        message={t('home.emptyMessage')}
-        actionLabel={t('home.emptyAction')}
-        onAction={() => navigation.navigate('ComposePost')}
-        requiresWrite
-        style={styles.emptyState}
-      />
-    );
-  }
 
   return (
     <View style={styles.section}>
@@ -44,7 +29,6 @@ const NewestPosts = ({ posts }) => {
 const styles = StyleSheet.create({
   section: { gap: spacing.xs, paddingHorizontal: spacing.md },
   posts: { gap: spacing.gutter },
-  emptyState: { paddingVertical: spacing.md },
 });
 
 export default NewestPosts;
