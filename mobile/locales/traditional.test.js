@@ -87,7 +87,7 @@ describe('the Traditional interface', () => {
       events: [buildEvent({ startLocal: '2099-01-03T19:00' })],
     });
 
-    expect(await screen.findByText('1月3日 週六 19:00')).toBeOnTheScreen();
+    expect(await screen.findByText('2099年1月3日 週六 19:00')).toBeOnTheScreen();
   });
 
   test.each([

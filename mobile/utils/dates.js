@@ -20,6 +20,10 @@ export const formatDate = (value, t, formatName = 'date') => {
   });
 };
 
+/** Formats an ISO string, with its year unless that is the year of `now`. */
+export const formatDateTime = (value, t, now = new Date()) =>
+  formatDate(value, t, isSameYear(now, parseISO(value)) ? 'dateTime' : 'dateTimeWithYear');
+
 export const formatRelativeTime = (timestamp, t, now = new Date()) => {
   const date = parseISO(timestamp);
   const minuteCount = differenceInMinutes(now, date);

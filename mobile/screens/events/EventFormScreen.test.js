@@ -75,7 +75,7 @@ describe('a new event', () => {
     await renderScreen('EventForm', { server });
 
     expect(await screen.findByDisplayValue('周六羽毛球')).toBeOnTheScreen();
-    expect(screen.getByText('Sat, Jan 17 · 7:00 PM')).toBeOnTheScreen();
+    expect(screen.getByText('Sat, Jan 17, 2099 · 7:00 PM')).toBeOnTheScreen();
   });
 });
 

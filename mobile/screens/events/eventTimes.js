@@ -1,4 +1,4 @@
-import { formatDate } from '../../utils/dates';
+import { formatDate, formatDateTime } from '../../utils/dates';
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
@@ -22,9 +22,10 @@ export const isInOtherTimeZone = (event) =>
 
 export const hasEventStarted = (event) => Date.parse(event.startAt) <= Date.now();
 
-export const formatEventTimes = ({ startLocal, endLocal }, t) => {
-  const endFormatName = getDatePart(startLocal) === getDatePart(endLocal) ? 'time' : 'dateTime';
-  return `${formatDate(startLocal, t, 'dateTime')} – ${formatDate(endLocal, t, endFormatName)}`;
+export const formatEventTimes = ({ startLocal, endLocal }, t, now = new Date()) => {
+  const isSameDay = getDatePart(startLocal) === getDatePart(endLocal);
+  const endText = isSameDay ? formatDate(endLocal, t, 'time') : formatDateTime(endLocal, t, now);
+  return `${formatDateTime(startLocal, t, now)} – ${endText}`;
 };
 
 /** Tomorrow evening, by the phone's date. */

@@ -44,8 +44,18 @@ it.each([
   expect(isInOtherTimeZone(EVENT)).toBe(expectedResult);
 });
 
-it('formats the end date of an event that passes midnight', () => {
-  expect(formatEventTimes({ ...EVENT, endLocal: '2027-03-14T01:00' }, i18n.t)).toBe(
-    'Sat, Mar 13 · 7:00 PM – Sun, Mar 14 · 1:00 AM',
-  );
+describe('formatEventTimes', () => {
+  it('includes the end date of an event that passes midnight', () => {
+    const event = { ...EVENT, endLocal: '2027-03-14T01:00' };
+
+    expect(formatEventTimes(event, i18n.t, new Date('2027-03-01'))).toBe(
+      'Sat, Mar 13 · 7:00\u00a0PM – Sun, Mar 14 · 1:00\u00a0AM',
+    );
+  });
+
+  it('includes the year of an event in another year', () => {
+    expect(formatEventTimes(EVENT, i18n.t, new Date('2028-03-01'))).toBe(
+      'Sat, Mar 13, 2027 · 7:00\u00a0PM – 9:00\u00a0PM',
+    );
+  });
 });

@@ -9,7 +9,7 @@ import MatchedTitle from '../../../components/search/MatchedTitle';
 import MatchSnippet from '../../../components/search/MatchSnippet';
 import { radii, spacing } from '../../../constants/theme';
 import { useOpenContent } from '../../../hooks/useOpenContent';
-import { formatDate } from '../../../utils/dates';
+import { formatDateTime } from '../../../utils/dates';
 import { formatAttendance } from '../formatAttendance';
 import { useZoneLabel } from '../hooks/useZoneLabel';
 import EventBadge from './EventBadge';
@@ -20,7 +20,7 @@ const EventCard = ({ event, match, isTile = false }) => {
   const { t } = useTranslation();
   const openContent = useOpenContent();
   const zoneLabel = useZoneLabel(event);
-  const start = formatDate(event.startLocal, t, 'dateTime');
+  const start = formatDateTime(event.startLocal, t);
 
   return (
     <Card

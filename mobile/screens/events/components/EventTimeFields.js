@@ -6,7 +6,7 @@ import { Keyboard } from 'react-native';
 import SelectField from '../../../components/SelectField';
 import { useAdapters } from '../../../hooks/useAdapters';
 import { useLocalizedName } from '../../../hooks/useLocalizedName';
-import { formatDate } from '../../../utils/dates';
+import { formatDateTime } from '../../../utils/dates';
 import { shiftEndLocal, suggestStartLocal } from '../eventTimes';
 
 const FIELD_NAMES = ['startLocal', 'endLocal'];
@@ -42,7 +42,7 @@ const EventTimeFields = ({ form: { control, setValue }, city }) => {
           icon="time-outline"
           label={t(`events.form.${fieldName}`)}
           placeholder={t('events.form.timePlaceholder')}
-          value={times[fieldName] && formatDate(times[fieldName], t, 'dateTime')}
+          value={times[fieldName] && formatDateTime(times[fieldName], t)}
           hint={fieldName === 'endLocal' ? zoneHint : undefined}
           error={errors[fieldName]?.message}
           onPress={() => openPicker(fieldName)}
