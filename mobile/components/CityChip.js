@@ -27,7 +27,7 @@ const CityChip = () => {
 };
 
 const styles = StyleSheet.create({
-  container: { maxWidth: '40%', marginRight: spacing.sm },
+  container: { flexShrink: 1, marginRight: spacing.sm },
 });
 
 export default CityChip;

@@ -27,13 +27,14 @@ const ScreenHeader = ({
           onPress={onBack ?? (() => navigation.goBack())}
         />
       )}
-      <View style={styles.titleRow}>
+      <View style={[styles.titleRow, isTab && title ? styles.fullTitle : styles.shrinkingTitle]}>
         {headerLeft}
         {Boolean(title) && (
           <AppText
             role="heading"
             variant={isTab ? 'title' : 'heading'}
             numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
             style={styles.title}
           >
             {title}
@@ -55,12 +56,14 @@ const styles = StyleSheet.create({
   },
   headerWithBackButton: { paddingLeft: spacing.xs },
   titleRow: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     marginRight: spacing.sm,
   },
+  // A tab's title is short, so a long city name beside it shrinks instead.
+  fullTitle: { flexGrow: 1 },
+  shrinkingTitle: { flex: 1 },
   title: { flexShrink: 1 },
 });
 

@@ -28,7 +28,13 @@ const SegmentedTabs = ({ options, value, onChange, style }) => (
             ]}
           >
             {option.icon && <Icon name={option.icon} size={16} color={color} />}
-            <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
+            <AppText
+              variant="label"
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+              style={styles.label}
+            >
               {option.label}
             </AppText>
           </View>
@@ -50,7 +56,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 10,
     borderRadius: radii.pill,
   },
-  narrow: { paddingHorizontal: spacing.xs },
+  narrow: { paddingHorizontal: 0 },
   selected: { backgroundColor: colors.primary },
   label: { flexShrink: 1 },
 });

@@ -15,7 +15,7 @@ const SelectField = ({ label, value, placeholder, icon, error, onPress, ...field
       style={[styles.box, Boolean(error) && styles.invalid]}
     >
       {icon && <Icon name={icon} color="primary" />}
-      <AppText color={value ? 'text' : 'textSecondary'} style={styles.value}>
+      <AppText color={value ? 'text' : 'textSecondary'} numberOfLines={2} style={styles.value}>
         {value || placeholder}
       </AppText>
       <Icon name="chevron-forward" size={18} color="textSecondary" />

@@ -42,9 +42,11 @@ const CityPickerScreen = () => {
         style={styles.locationButton}
       />
       {failure && <Notice icon="location-outline" text={t(`cities.locationFailures.${failure}`)} />}
-      <AppText variant="label" color="textSecondary" role="heading">
-        {t(mode === 'nearby' ? 'cities.nearby' : 'cities.popular')}
-      </AppText>
+      {query.items.length > 0 && (
+        <AppText variant="label" color="textSecondary" role="heading">
+          {t(mode === 'nearby' ? 'cities.nearby' : 'cities.popular')}
+        </AppText>
+      )}
     </View>
   );
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import AppRefreshControl from '../../components/AppRefreshControl';
+import CoverSkeleton from '../../components/CoverSkeleton';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
@@ -41,7 +42,7 @@ const EventDetailScreen = ({ route }) => {
       headerRight={isAvailable && <EventActions event={event} />}
       footer={isAvailable && footer}
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<CoverSkeleton isInset />}>
         {({ rsvpState }) => (
           <ScrollView
             refreshControl={<AppRefreshControl refreshing={isRefreshing} onRefresh={refresh} />}

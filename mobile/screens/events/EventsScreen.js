@@ -11,6 +11,7 @@ import Screen from '../../components/Screen';
 import SegmentedTabs from '../../components/SegmentedTabs';
 import { spacing } from '../../constants/theme';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import SearchButton from '../search/components/SearchButton';
 import EventCard from './components/EventCard';
 import EventCardSkeleton from './components/EventCardSkeleton';
 import { useEvents } from './hooks/useEventQueries';
@@ -37,7 +38,16 @@ const EventsScreen = ({ navigation, route }) => {
   const isCityList = listName === 'upcoming';
 
   return (
-    <Screen isTab title={t('events.title')} headerRight={<CityChip />}>
+    <Screen
+      isTab
+      title={t('events.title')}
+      headerRight={
+        <>
+          <CityChip />
+          <SearchButton type="event" />
+        </>
+      }
+    >
       <SegmentedTabs
         options={Object.keys(listFilters).map((name) => ({
           value: name,

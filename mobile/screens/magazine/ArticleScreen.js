@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import AppRefreshControl from '../../components/AppRefreshControl';
+import CoverSkeleton from '../../components/CoverSkeleton';
 import QueryFallback from '../../components/QueryFallback';
 import Screen from '../../components/Screen';
 import { spacing } from '../../constants/theme';
@@ -11,7 +12,6 @@ import { useLocalizedName } from '../../hooks/useLocalizedName';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import ArticleActions from './components/ArticleActions';
 import ArticleHeading from './components/ArticleHeading';
-import ArticleSkeleton from './components/ArticleSkeleton';
 import MarkdownBody from './components/markdown/MarkdownBody';
 import { useArticle } from './hooks/useArticles';
 
@@ -43,7 +43,7 @@ const ArticleScreen = ({ route }) => {
             linkPreviews={article.linkPreviews.filter((preview) => preview.language === language)}
           />
         ) : (
-          <QueryFallback query={query} skeleton={<ArticleSkeleton hasHeading={!article} />} />
+          <QueryFallback query={query} skeleton={<CoverSkeleton hasHeading={!article} />} />
         )}
       </ScrollView>
     </Screen>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../components/Button';
+import CoverSkeleton from '../../components/CoverSkeleton';
 import EmptyState from '../../components/EmptyState';
 import PagedList from '../../components/PagedList';
 import Screen from '../../components/Screen';
@@ -8,7 +9,6 @@ import { spacing } from '../../constants/theme';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useOpenForum } from '../forum/hooks/useOpenForum';
 import ArticleCard from './components/ArticleCard';
-import ArticleSkeleton from './components/ArticleSkeleton';
 import { useCityArticles } from './hooks/useArticles';
 import { useIsEditor } from './hooks/useIsEditor';
 
@@ -34,7 +34,7 @@ const MagazineScreen = ({ navigation }) => {
       <PagedList
         query={query}
         renderItem={renderArticle}
-        SkeletonComponent={ArticleSkeleton}
+        SkeletonComponent={CoverSkeleton}
         gap={spacing.md}
         emptyState={
           <EmptyState

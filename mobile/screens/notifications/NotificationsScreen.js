@@ -2,8 +2,8 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
+import IconButton from '../../components/IconButton';
 import PagedList from '../../components/PagedList';
 import Screen from '../../components/Screen';
 import { spacing } from '../../constants/theme';
@@ -25,9 +25,9 @@ const NotificationsScreen = () => {
   );
 
   const headerRight = unreadCount > 0 && (
-    <Button
-      variant="ghost"
-      size="small"
+    <IconButton
+      icon="checkmark-done"
+      color="primary"
       label={t('notifications.markAllRead')}
       onPress={() => markAllRead()}
       isLoading={isPending}

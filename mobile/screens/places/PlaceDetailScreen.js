@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
+import CoverSkeleton from '../../components/CoverSkeleton';
 import PagedList from '../../components/PagedList';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
@@ -44,7 +45,7 @@ const PlaceDetailScreen = ({ navigation, route }) => {
       headerRight={place && <PlaceHeaderActions place={place} />}
       footer={footer}
     >
-      <QueryView query={placeQuery}>
+      <QueryView query={placeQuery} skeleton={<CoverSkeleton isInset />}>
         {() => (
           <PagedList
             query={reviewsQuery}

@@ -38,6 +38,15 @@ describe('Profile', () => {
     expect(await screen.findByText('Room for rent')).toBeOnTheScreen();
   });
 
+  it('opens the forum from an own profile without posts', async () => {
+    const server = createFakeServer();
+    await renderScreen('Profile', { server, params: { id: server.user.id } });
+
+    await pressButton('Visit the forum');
+
+    expect(await screen.findByRole('tab', { name: 'Forum' })).toBeSelected();
+  });
+
   it("lists the member's reviews on the second tab", async () => {
     const place = buildPlace();
     const review = buildReview({ place, author: MEMBER });

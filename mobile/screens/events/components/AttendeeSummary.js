@@ -57,7 +57,7 @@ const AttendeeSummary = ({ event }) => {
         ))}
         <AppText variant="small" color="textSecondary" style={styles.caption}>
           {goingCount === 0 && t('events.attendees.empty.going.title')}
-          {goingCount > MAX_AVATAR_COUNT && ` +${goingCount - MAX_AVATAR_COUNT}`}
+          {goingCount > MAX_AVATAR_COUNT && ` +${goingCount - attendees.length}`}
         </AppText>
         <Icon name="chevron-forward" size={18} color="textSecondary" />
       </View>

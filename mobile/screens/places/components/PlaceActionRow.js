@@ -39,7 +39,7 @@ const PlaceActionRow = ({ place }) => {
       {actions.filter(Boolean).map(({ icon, label, onPress }) => (
         <Touchable key={icon} onPress={onPress} style={styles.action}>
           <Icon name={icon} color="primary" />
-          <AppText variant="caption" align="center">
+          <AppText variant="caption" align="center" maxFontSizeMultiplier={1.2}>
             {label}
           </AppText>
         </Touchable>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,13 +14,22 @@ import ReviewCard from '../../places/components/ReviewCard';
 import { useAuthorReviews } from '../../places/hooks/useReviews';
 
 const TABS = {
-  posts: { icon: 'chatbubbles-outline', renderItem: ({ item }) => <PostCard post={item} /> },
-  reviews: { icon: 'star-outline', renderItem: ({ item }) => <ReviewCard review={item} /> },
+  posts: {
+    icon: 'chatbubbles-outline',
+    tabRouteName: 'Forum',
+    renderItem: ({ item }) => <PostCard post={item} />,
+  },
+  reviews: {
+    icon: 'star-outline',
+    tabRouteName: 'Places',
+    renderItem: ({ item }) => <ReviewCard review={item} />,
+  },
 };
 
 /** A user's posts or reviews under `children`. One list serves both, so a tab keeps the scroll. */
 const ProfileActivity = ({ userId, isOwn, children }) => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [tab, setTab] = useState('posts');
   const queries = { posts: usePosts({ authorId: userId }), reviews: useAuthorReviews(userId) };
 
@@ -45,6 +55,8 @@ const ProfileActivity = ({ userId, isOwn, children }) => {
           icon={TABS[tab].icon}
           title={t(`profile.${tab}.empty`)}
           message={isOwn && t(`profile.${tab}.ownEmptyMessage`)}
+          actionLabel={isOwn && t(`profile.${tab}.ownEmptyAction`)}
+          onAction={() => navigation.popTo('Tabs', { screen: TABS[tab].tabRouteName })}
         />
       }
     />
