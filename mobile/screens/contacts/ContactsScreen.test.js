@@ -93,7 +93,7 @@ describe('Contacts', () => {
   it.each([
     ['received', 'Decline', 'Decline request', 'No requests to answer'],
     ['sent', 'Withdraw', 'Withdraw request', 'No requests waiting'],
-    ['accepted', 'Withdraw', 'Stop sharing', 'No contacts yet'],
+    ['accepted', 'Stop sharing', 'Yes, stop sharing', 'No contacts yet'],
   ])(
     'removes a contact in state %s after "%s" is confirmed',
     async (state, label, confirmLabel, expectedText) => {
