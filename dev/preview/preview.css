@@ -91,3 +91,8 @@ textarea {
   flex-direction: column-reverse;
   gap: 8px;
 }
+
+/* Yoga lets a text in a row shrink below its longest word. Every Text has a `dir` attribute. */
+[dir] {
+  min-width: 0;
+}
