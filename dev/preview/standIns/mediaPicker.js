@@ -3,15 +3,15 @@ const UNKNOWN_METADATA = { width: 0, height: 0, durationMs: null };
 const chooseFiles = (inputProperties) =>
   new Promise((resolve) => {
     const input = document.createElement('input');
-    const finish = () => {
+    const resolveSelection = () => {
       input.remove();
       resolve([...input.files]);
     };
     Object.assign(input, {
       type: 'file',
       hidden: true,
-      onchange: finish,
-      oncancel: finish,
+      onchange: resolveSelection,
+      oncancel: resolveSelection,
       ...inputProperties,
     });
     document.body.append(input);

@@ -1,5 +1,5 @@
 /** Picks the text in the reader's language, and falls back to the other language. */
-export const pickLocalizedText = (reader, chineseText, englishText) =>
+const pickLocalizedText = (reader, chineseText, englishText) =>
   reader.language === 'zh' ? chineseText || englishText : englishText || chineseText;
 
 /** Reads `<field>Zh`, `<field>En` or, where the record has it, `<field>ZhHant`. */

@@ -173,17 +173,24 @@ describe('transcoding', () => {
     ]);
   });
 
-  test('serves the original unchanged for 7 days, then deletes it', async () => {
+  test('serves the original unchanged 6 days after transcoding', async () => {
     const { upload, post } = await publishVideo(hevcBytes);
     const originalBytes = await downloadBytes(upload.url);
-    const video = await getVideoAfterJobs(post);
+    await getVideoAfterJobs(post);
 
     server.clock.advanceTime(6 * DAY_MS);
     await server.runDueJobs();
-    expect(await downloadBytes(upload.url)).toEqual(originalBytes);
 
-    server.clock.advanceTime(DAY_MS);
+    expect(await downloadBytes(upload.url)).toEqual(originalBytes);
+  });
+
+  test('deletes only the original 7 days after transcoding', async () => {
+    const { upload, post } = await publishVideo(hevcBytes);
+    const video = await getVideoAfterJobs(post);
+
+    server.clock.advanceTime(7 * DAY_MS);
     await server.runDueJobs();
+
     expect(await getFileStatus(server, upload.url)).toBe(404);
     expect(await getFileStatus(server, video.url)).toBe(200);
   });
