@@ -50,7 +50,7 @@ describe.each([
     expect(responses).toMatchObject(Array(50).fill(SERVICE_UNAVAILABLE));
   });
 
-  test('returns 503 for a transaction in progress, and never commits it', async () => {
+  test('never commits a transaction that the outage interrupted', async () => {
     const { sendReply, listReplies, createOtherPost } = await createReplyFixture();
     databaseProxy.holdResponse('insert_replies').then(startOutage);
 
