@@ -4,6 +4,7 @@ import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, spacing } from '../constants/theme';
+import { useCloseOnBlur } from '../hooks/useCloseOnBlur';
 import AppText from './AppText';
 import SheetBackdrop from './SheetBackdrop';
 
@@ -16,6 +17,7 @@ const Sheet = ({ isOpen, onClose, title, children }) => {
   const insets = useSafeAreaInsets();
   const modalRef = useRef(null);
   const isPresentedRef = useRef(false);
+  useCloseOnBlur(onClose, isOpen);
 
   useEffect(() => {
     // Dismiss only a presented sheet, or the library ignores the following present().

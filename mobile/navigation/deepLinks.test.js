@@ -1,10 +1,10 @@
 import { buildAppLink, buildShareUrl } from '@guzhi/contract/links';
 import { createFakeServer } from '@guzhi/dev/fakeServer/createFakeServer';
 import { buildPost, NEW_USER_FIELDS } from '@guzhi/dev/fakeServer/factories';
-import { act, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { renderApp } from '../test/renderApp';
+import { renderApp, renderScreen } from '../test/renderApp';
 import { fillRequiredProfile, pressButton, signIn } from '../test/sessionSteps';
 import { navigationRef } from './navigationRef';
 
@@ -38,6 +38,18 @@ test('opens the link that started the app', async () => {
   await renderApp({ server: createServer() });
 
   await expectPostDetail();
+});
+
+test('closes an open sheet when a link opens', async () => {
+  await renderScreen('Settings', { server: createServer() });
+  await pressButton('Sign out');
+  await screen.findByText('Sign out of Guzhi?');
+
+  emitUrl(buildAppLink(target));
+  await expectPostDetail();
+  await pressButton('Back');
+
+  expect(screen.queryByText('Sign out of Guzhi?')).toBeNull();
 });
 
 test('opens a web link while the app runs', async () => {

@@ -5,6 +5,7 @@ import { Modal, StyleSheet, View } from 'react-native';
 
 import { ZOOM_LEVELS } from '../../constants/map';
 import { spacing } from '../../constants/theme';
+import { useCloseOnBlur } from '../../hooks/useCloseOnBlur';
 import { usePositionRequest } from '../../hooks/usePositionRequest';
 import { formatCoordinates } from '../../utils/distance';
 import AppText from '../AppText';
@@ -49,6 +50,8 @@ const PinPicker = ({ city, address, instruction, initialPin, onConfirm, onClose 
       <Button label={t('location.confirmPin')} disabled={!pin} onPress={confirmPin} />
     </>
   );
+
+  useCloseOnBlur(onClose);
 
   return (
     <Modal

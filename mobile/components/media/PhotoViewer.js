@@ -5,6 +5,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { Gallery } from 'react-native-zoom-toolkit';
 
 import { colors, sizes } from '../../constants/theme';
+import { useCloseOnBlur } from '../../hooks/useCloseOnBlur';
 import LongImagePage from './LongImagePage';
 import { isLongImage } from './mediaFormat';
 import ViewerHeader from './ViewerHeader';
@@ -27,6 +28,8 @@ const PhotoViewer = ({ photos, initialIndex = 0, onClose }) => {
     galleryRef.current.setIndex(index + step);
     setIndex(index + step);
   };
+
+  useCloseOnBlur(onClose);
 
   return (
     <Modal

@@ -7,6 +7,7 @@ import PagedList from '../../../components/PagedList';
 import Screen from '../../../components/Screen';
 import SearchField from '../../../components/SearchField';
 import { spacing } from '../../../constants/theme';
+import { useCloseOnBlur } from '../../../hooks/useCloseOnBlur';
 import { usePlaceSearch } from '../hooks/usePlaces';
 import PlaceRow from './PlaceRow';
 
@@ -15,6 +16,8 @@ const PlaceSearch = ({ cityId, onSelect, onClose }) => {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const query = usePlaceSearch(cityId, searchText);
+
+  useCloseOnBlur(onClose);
 
   return (
     <Modal
