@@ -77,6 +77,15 @@ describe('Post Detail links', () => {
     });
   });
 
+  it('shares an untitled post without its body', async () => {
+    const { adapters } = await renderPost({ title: null });
+
+    await pressButton('Share');
+    await pressByText('Share to…');
+
+    expect(adapters.shareSheet.shareLink.mock.lastCall[0].title).toBe('A post on Guzhi');
+  });
+
   it('shows no composer when the post returns 404', async () => {
     await renderScreen('PostDetail', { params: { id: target.id } });
 

@@ -1,4 +1,3 @@
-import { truncateText } from '@guzhi/contract/text';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
@@ -7,8 +6,6 @@ import DetailActions from '../../../components/DetailActions';
 import { copyText } from '../../../utils/clipboard';
 import { showToast } from '../../../utils/toast';
 import { useDeletePost, useResolvePost } from '../hooks/usePostMutations';
-
-const SHARE_TITLE_LENGTH = 40;
 
 /** Post Detail's header buttons. `hasFullBody` is false while only the card's preview is known. */
 const PostActions = ({ post, hasFullBody }) => {
@@ -61,9 +58,7 @@ const PostActions = ({ post, hasFullBody }) => {
 
   return (
     <>
-      <DetailActions
-        target={{ type: 'post', id, title: title ?? truncateText(body, SHARE_TITLE_LENGTH) }}
-      />
+      <DetailActions target={{ type: 'post', id, title: title ?? t('forum.post.untitled') }} />
       <ContentMenu
         target={{ type: 'post', id, authorId, authorName: author.displayName }}
         actions={[hasFullBody && copyAction]}
