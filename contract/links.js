@@ -48,6 +48,8 @@ const linkify = new LinkifyIt({ fuzzyEmail: false })
 
 /** Returns the http(s) and app-scheme links in `text`, with their UTF-16 offsets. */
 export const findLinks = (text) => {
+  if (!text.includes('://')) return [];
+
   const maskedText = maskMatches(maskHanUrlParts(text), URL_DELIMITER, ' ');
   return (linkify.match(maskedText) ?? []).map((match) => ({
     url: text.slice(match.index, match.lastIndex),

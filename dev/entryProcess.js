@@ -1,15 +1,18 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createRequire } from 'node:module';
+import { readFileSync } from 'node:fs';
 import { createInterface } from 'node:readline';
 
-export const getEntryPath = (entryName) =>
-  createRequire(import.meta.url).resolve(`@guzhi/server/src/${entryName}.js`);
+const ROOT_URL = new URL('..', import.meta.url);
+const { scripts } = JSON.parse(readFileSync(new URL('package.json', ROOT_URL), 'utf8'));
 
-/** Runs a production entry. With `isDiskFull`, a file size limit of 0 fails each of its writes. */
-export const spawnEntryProcess = (entryName, { env, isDiskFull }) => {
-  const script = `${isDiskFull ? 'ulimit -f 0 &&' : ''} exec "$0" "$1"`;
-  const child = spawn('sh', ['-c', script, process.execPath, getEntryPath(entryName)], { env });
+/**
+ * Runs an npm script's command without npm, so that a signal reaches the server itself.
+ * With `isDiskFull`, a file size limit of 0 fails each of its writes.
+ */
+export const spawnEntryProcess = (scriptName, { env, isDiskFull }) => {
+  const command = `${isDiskFull ? 'ulimit -f 0 &&' : ''} ${scripts[scriptName]}`;
+  const child = spawn('sh', ['-c', command], { cwd: ROOT_URL, env });
   child.stderr.on('data', (chunk) => process.stderr.write(chunk));
   const logLines = createInterface({ input: child.stdout });
   const exit = once(child, 'close').then(([code, signal]) => code ?? signal);
@@ -21,7 +24,7 @@ export const spawnEntryProcess = (entryName, { env, isDiskFull }) => {
         logLines.on('line', (line) => {
           if (line.includes(`"msg":"${message}"`)) resolve(JSON.parse(line));
         });
-        exit.then((status) => reject(new Error(`${entryName} exited with status ${status}`)));
+        exit.then((status) => reject(new Error(`${scriptName} exited with status ${status}`)));
       }),
     getResidentMegabytes: () => Number(execFileSync('ps', ['-o', 'rss=', '-p', child.pid])) / 1024,
     /** Resolves to the exit code, or to the name of the signal that ended the process. */

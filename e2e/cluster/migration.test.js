@@ -2,7 +2,6 @@ import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 
 import { createTemporaryDatabase } from '@guzhi/dev/database.js';
-import { getEntryPath } from '@guzhi/dev/entryProcess.js';
 import { withConnection } from '@guzhi/server/src/db/connection.js';
 import { expect, onTestFinished, test } from 'vitest';
 
@@ -18,9 +17,8 @@ const referenceCluster = await createCluster();
 test('gives the result of one migration when two processes migrate at once', async () => {
   const database = await createTemporaryDatabase();
   onTestFinished(database.drop);
-  const env = { DATABASE_URL: database.url };
-  const runMigration = () =>
-    promisify(execFile)(process.execPath, [getEntryPath('migrate')], { env });
+  const env = { ...process.env, DATABASE_URL: database.url };
+  const runMigration = () => promisify(execFile)('npm', ['run', 'db:migrate'], { env });
 
   await Promise.all([runMigration(), runMigration()]);
 

@@ -43,14 +43,14 @@ export const createCluster = async (envOverrides) => {
   const context = { config, ...createAdapters(config) };
   const children = [];
 
-  const spawnChild = (entryName, options) => {
-    const child = spawnEntryProcess(entryName, { ...options, env: { ...env, ...options.env } });
+  const spawnChild = (scriptName, options) => {
+    const child = spawnEntryProcess(scriptName, { ...options, env: { ...env, ...options.env } });
     children.push(child);
     return child;
   };
 
   const startServer = async (options = {}) => {
-    const child = spawnChild('main', options);
+    const child = spawnChild('start', options);
     const { port } = await child.waitForLogEntry('server listening');
     const baseUrl = `http://127.0.0.1:${port}`;
     const getApi = (user) => createApiClient(baseUrl, user?.token);

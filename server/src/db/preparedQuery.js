@@ -12,10 +12,11 @@ export const definePreparedQuery = (name, buildQuery) => {
   };
 };
 
+export const buildPlaceholders = (fields) =>
+  Object.fromEntries(fields.map((field) => [field, sql.placeholder(field)]));
+
 /** Returns `(db, row) => Promise`, where `row` has every one of `fields`. */
 export const definePreparedInsert = (table, fields) =>
   definePreparedQuery(`insert_${getTableName(table)}`, (db) =>
-    db
-      .insert(table)
-      .values(Object.fromEntries(fields.map((field) => [field, sql.placeholder(field)]))),
+    db.insert(table).values(buildPlaceholders(fields)),
   );

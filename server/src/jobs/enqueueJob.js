@@ -1,22 +1,27 @@
 import { sql } from 'drizzle-orm';
 
+import { definePreparedQuery } from '../db/preparedQuery.js';
+
+const addJob = definePreparedQuery('add_job', (db) =>
+  db.select({ id: sql`id` }).from(sql`graphile_worker.add_job(
+    ${sql.placeholder('taskName')},
+    ${sql.placeholder('payloadJson')}::json,
+    run_at => ${sql.placeholder('runAt')},
+    job_key => ${sql.placeholder('jobKey')},
+    job_key_mode => ${sql.placeholder('jobKeyMode')},
+    queue_name => ${sql.placeholder('queueName')},
+    max_attempts => ${sql.placeholder('maxAttempts')}
+  )`),
+);
+
 /**
  * Inserts a job through `db`, so that it commits or rolls back with its cause.
  * A job replaces a pending one with the same `jobKey`. Jobs of one `queueName` run serially.
  */
 export const enqueueJob = (db, taskName, payload, options = {}) => {
-  const { runAt = null, jobKey = null, jobKeyMode = 'replace' } = options;
-  const { queueName = null, maxAttempts = null } = options;
-  return db.execute(sql`
-    select graphile_worker.add_job(
-      ${taskName},
-      ${JSON.stringify(payload)}::json,
-      run_at => ${runAt},
-      job_key => ${jobKey},
-      job_key_mode => ${jobKeyMode},
-      queue_name => ${queueName},
-      max_attempts => ${maxAttempts}
-    )`);
+  const { runAt, jobKey, jobKeyMode = 'replace', queueName, maxAttempts } = options;
+  const payloadJson = JSON.stringify(payload);
+  return addJob(db, { taskName, payloadJson, runAt, jobKey, jobKeyMode, queueName, maxAttempts });
 };
 
 /** Inserts one job for each of `payloads`, in one statement. */

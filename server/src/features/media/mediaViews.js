@@ -31,8 +31,13 @@ export const selectThumbKey = (targetIdColumn) =>
 
 export const buildMediaUrl = (config, key) => (key ? `${config.publicUrl}/media/${key}` : null);
 
-export const formatMedia = (config, { key, thumbKey, ...fields }) => ({
-  ...fields,
-  url: buildMediaUrl(config, key),
-  thumbUrl: buildMediaUrl(config, thumbKey),
+export const formatMedia = (config, row) => ({
+  id: row.id,
+  type: row.type,
+  url: buildMediaUrl(config, row.key),
+  thumbUrl: buildMediaUrl(config, row.thumbKey),
+  blurhash: row.blurhash,
+  durationSec: row.durationSec,
+  width: row.width,
+  height: row.height,
 });

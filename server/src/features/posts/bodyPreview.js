@@ -4,8 +4,8 @@ import { splitGraphemes } from '@guzhi/contract/text';
 const MAX_PREVIEW_BYTES = 180;
 const MIN_PREVIEW_BYTES = 45;
 
-// Keeps a page of 20 cards under 20 KB.
-const MAX_CARD_BYTES = 950;
+// The title, tags and preview share this budget, which keeps a page of 20 cards under 20 KB.
+const MAX_CARD_TEXT_BYTES = 220;
 
 const truncateToBytes = (text, maxBytes) => {
   let prefix = '';
@@ -18,14 +18,8 @@ const truncateToBytes = (text, maxBytes) => {
   return text;
 };
 
-export const buildBodyPreview = (body) =>
-  truncateToBytes(body.replace(/\s+/g, ' '), MAX_PREVIEW_BYTES);
-
-/** Shortens `bodyPreview` when the title, tags and media take the card past MAX_CARD_BYTES. */
-export const limitCardSize = (card) => {
-  const excessBytes = Buffer.byteLength(JSON.stringify(card)) - MAX_CARD_BYTES;
-  if (excessBytes <= 0) return card;
-
-  const maxBytes = Math.max(MIN_PREVIEW_BYTES, Buffer.byteLength(card.bodyPreview) - excessBytes);
-  return { ...card, bodyPreview: truncateToBytes(card.bodyPreview, maxBytes) };
+export const buildBodyPreview = ({ title, tags, body }) => {
+  const freeBytes = MAX_CARD_TEXT_BYTES - Buffer.byteLength([title, ...tags].join(''));
+  const maxBytes = Math.min(Math.max(freeBytes, MIN_PREVIEW_BYTES), MAX_PREVIEW_BYTES);
+  return truncateToBytes(body.replace(/\s+/g, ' '), maxBytes);
 };

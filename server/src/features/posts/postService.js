@@ -22,12 +22,11 @@ import { deduplicateTags, syncPostTags } from './tagService.js';
 
 const ERASED_CONTENT = { title: null, body: '', bodyPreview: '', tags: [], placeId: null };
 
-const buildContentColumns = ({ title, body, tags, placeId }) => ({
+const buildTextColumns = ({ title, body, tags = [] }) => ({
   title,
   body,
-  bodyPreview: body && buildBodyPreview(body),
-  tags: tags && deduplicateTags(tags),
-  placeId,
+  bodyPreview: buildBodyPreview({ title, tags, body }),
+  tags: deduplicateTags(tags),
 });
 
 const checkPlace = async (db, viewer, placeId) => {
@@ -55,8 +54,9 @@ export const createPost = async (context, viewer, input, idempotencyKey) => {
     await requireCity(tx.db, input.cityId);
     await checkPlace(tx.db, viewer, input.placeId);
     const post = await insertPost(tx.db, {
-      ...buildContentColumns(input),
+      ...buildTextColumns(input),
       id,
+      placeId: input.placeId,
       cityId: input.cityId,
       authorId: viewer.id,
       createdAt: tx.clock.now(),
@@ -69,23 +69,28 @@ export const createPost = async (context, viewer, input, idempotencyKey) => {
   return getPost(context, viewer, postId);
 };
 
-const hasContentChanged = async (db, viewer, postId, content) => {
+const readStoredContent = async (db, viewer, postId) => {
   const [{ title, body, tags, place, media }] = await selectPostDetail(db, {
     postId,
     viewerId: viewer.id,
   });
   const mediaIds = media.map(({ id }) => id);
-  const storedContent = { title, body, tags, placeId: place?.id ?? null, mediaIds };
-  return !isDeepStrictEqual({ ...storedContent, ...content }, storedContent);
+  return { title, body, tags, placeId: place?.id ?? null, mediaIds };
 };
 
 const editContent = async (tx, viewer, postId, content) => {
+  const storedContent = await readStoredContent(tx.db, viewer, postId);
+  const editedContent = { ...storedContent, ...content };
   // A retry after a lost response sends the same content again, which must not set `editedAt`.
-  if (!(await hasContentChanged(tx.db, viewer, postId, content))) return;
+  if (isDeepStrictEqual(editedContent, storedContent)) return;
 
   await checkPlace(tx.db, viewer, content.placeId);
   await attachMedia(tx, viewer, { type: 'post', id: postId }, content.mediaIds);
-  const changes = { ...buildContentColumns(content), editedAt: tx.clock.now() };
+  const changes = {
+    ...buildTextColumns(editedContent),
+    placeId: content.placeId,
+    editedAt: tx.clock.now(),
+  };
   const post = await updatePostRow(tx.db, postId, changes);
   await syncPostTags(tx.db, post);
   await indexContent(tx.db, 'post', postId);

@@ -1,7 +1,6 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 
-import { upsertRows } from '../../db/bulkInsert.js';
-import { definePreparedQuery } from '../../db/preparedQuery.js';
+import { buildPlaceholders, definePreparedQuery } from '../../db/preparedQuery.js';
 import { searchDocuments } from '../../db/tables/search.js';
 import { buildDocument, selectSourceRows } from './documents.js';
 import { SOURCES } from './sources.js';
@@ -14,6 +13,14 @@ const ROW_QUERIES = Object.fromEntries(
     ),
   ]),
 );
+
+const upsertDocument = definePreparedQuery('upsert_search_document', (db) => {
+  const values = buildPlaceholders(Object.keys(getTableColumns(searchDocuments)));
+  return db
+    .insert(searchDocuments)
+    .values(values)
+    .onConflictDoUpdate({ target: searchDocuments.id, set: values });
+});
 
 /** Deleting a target's own document also deletes those of its replies. */
 const deleteDocument = async (db, id) => {
@@ -31,6 +38,6 @@ const deleteDocument = async (db, id) => {
 /** Makes the index agree with one row. Call it in the transaction that wrote the row. */
 export const indexContent = async (db, sourceType, id) => {
   const [row] = await ROW_QUERIES[sourceType](db, { id });
-  if (row) await upsertRows(db, searchDocuments, [buildDocument(sourceType, row)], 'id');
+  if (row) await upsertDocument(db, buildDocument(sourceType, row));
   else await deleteDocument(db, id);
 };
