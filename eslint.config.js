@@ -74,6 +74,14 @@ export default defineConfig([
       // Expo's own import plugin takes minutes for this rule.
       'import-x/no-cycle': 'error',
       'import-x/named': 'error',
+      'import-x/order': [
+        'error',
+        {
+          groups: ['builtin', ['external', 'internal', 'unknown'], ['parent', 'sibling', 'index']],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'always',
+        },
+      ],
       // These parse every imported package, which takes minutes. The tests catch the same faults.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
