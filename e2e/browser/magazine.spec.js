@@ -56,9 +56,17 @@ test('shows the desk and the editor', async ({ page, t, openApp, captureScreen }
   await captureScreen('article-preview');
 });
 
-test('saves both texts after an edit conflict', async ({ page, t, openApp, captureScreen }) => {
+test('saves both texts after an edit conflict', async ({
+  page,
+  t,
+  language,
+  openApp,
+  captureScreen,
+}) => {
   const editor = await createUser({ role: 'editor' });
-  const draft = await requireSuccess(editor.api.post('/articles', { titleZh: '湖边散步路线' }));
+  // All editors share one desk, and the other language's run may use the same server.
+  const titleZh = `湖边散步路线 ${language}`;
+  const draft = await requireSuccess(editor.api.post('/articles', { titleZh }));
   const path = `/articles/${draft.id}`;
   await openApp(editor);
   await openDesk(page, t);
