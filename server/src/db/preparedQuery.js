@@ -12,6 +12,15 @@ export const definePreparedQuery = (name, buildQuery) => {
   };
 };
 
+/**
+ * True when `column` is in the array that the placeholder gives. The subquery hides the array's
+ * length, for which PostgreSQL would otherwise plan the statement again on every call.
+ */
+export const buildInArrayFilter = (column, placeholderName) => {
+  const arrayType = sql.raw(`${column.getSQLType()}[]`);
+  return sql`${column} = any(array(select unnest(${sql.placeholder(placeholderName)}::${arrayType})))`;
+};
+
 export const buildPlaceholders = (fields) =>
   Object.fromEntries(fields.map((field) => [field, sql.placeholder(field)]));
 

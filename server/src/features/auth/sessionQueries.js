@@ -1,10 +1,11 @@
-import { and, eq, gt, lte, ne, sql } from 'drizzle-orm';
+import { and, eq, lte, ne, sql } from 'drizzle-orm';
 
-import { definePreparedQuery } from '../../db/preparedQuery.js';
+import { defineBatchedLookup } from '../../db/batchedLookup.js';
+import { buildInArrayFilter, definePreparedQuery } from '../../db/preparedQuery.js';
 import { sessions } from '../../db/tables/auth.js';
 import { users } from '../../db/tables/users.js';
 
-export const selectViewer = definePreparedQuery('select_viewer', (db) =>
+const selectSessions = definePreparedQuery('select_sessions', (db) =>
   db
     .select({
       id: users.id,
@@ -15,18 +16,15 @@ export const selectViewer = definePreparedQuery('select_viewer', (db) =>
       role: users.role,
       status: users.status,
       sessionId: sessions.id,
+      tokenHash: sessions.tokenHash,
       lastUsedAt: sessions.lastUsedAt,
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(
-      and(
-        eq(sessions.tokenHash, sql.placeholder('tokenHash')),
-        gt(sessions.lastUsedAt, sql.placeholder('idleCutoff')),
-        ne(users.status, 'deleted'),
-      ),
-    ),
+    .where(and(buildInArrayFilter(sessions.tokenHash, 'keys'), ne(users.status, 'deleted'))),
 );
+
+export const findSession = defineBatchedLookup(selectSessions, 'tokenHash');
 
 /** KEY SHARE blocks only the row's deletion, so the writes of one session still run in parallel. */
 export const lockSessionRow = definePreparedQuery('lock_session_row', (db) =>

@@ -11,9 +11,9 @@ import { hashToken } from './secrets.js';
 import {
   deleteIdleSessions,
   deleteSession,
+  findSession,
   insertSession,
   lockSessionRow,
-  selectViewer,
   touchSession,
 } from './sessionQueries.js';
 import { deleteExpiredCodes } from './signInCodeQueries.js';
@@ -38,13 +38,12 @@ export const authenticateToken = async ({ db, clock }, token) => {
   if (!token) throw new ApiError('unauthenticated', 'Authorization must be "Bearer <token>"');
 
   const now = clock.now();
-  const [row] = await selectViewer(db, {
-    tokenHash: hashToken(token),
-    idleCutoff: getIdleCutoff(now),
-  });
-  if (!row) throw new ApiError('unauthenticated', 'the session token is unknown or expired');
+  const session = await findSession(db, hashToken(token));
+  if (!session || session.lastUsedAt <= getIdleCutoff(now)) {
+    throw new ApiError('unauthenticated', 'the session token is unknown or expired');
+  }
 
-  const { lastUsedAt, ...viewer } = row;
+  const { tokenHash, lastUsedAt, ...viewer } = session;
   if (now - lastUsedAt > TOUCH_INTERVAL_MS) await touchSession(db, viewer.sessionId, now);
   return viewer;
 };

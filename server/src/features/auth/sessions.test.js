@@ -2,7 +2,7 @@ import { createApiClient } from '@guzhi/dev/apiClient.js';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 
-import { createTestUser } from '../../../test/factories.js';
+import { createTestUser, createTestUsers } from '../../../test/factories.js';
 import { connectTestSocket, waitForSocketEvent } from '../../../test/sockets.js';
 import { startTestServer } from '../../../test/testServer.js';
 import { sessions } from '../../db/tables/auth.js';
@@ -19,6 +19,14 @@ describe('sessions', () => {
     const { token } = await createTestUser(server);
 
     expect(JSON.stringify(await server.db.select().from(sessions))).not.toContain(token);
+  });
+
+  it('gives each of several simultaneous requests its own viewer', async () => {
+    const users = await createTestUsers(server, 5);
+
+    const responses = await Promise.all(users.map((user) => user.api.get('/me')));
+
+    expect(responses.map(({ body }) => body.id)).toEqual(users.map(({ id }) => id));
   });
 
   it('returns 401 after 90 idle days', async () => {

@@ -1,7 +1,7 @@
 import { truncateText } from '@guzhi/contract/text';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
-import { definePreparedQuery } from '../../db/preparedQuery.js';
+import { buildInArrayFilter, definePreparedQuery } from '../../db/preparedQuery.js';
 import { articles } from '../../db/tables/articles.js';
 import { events } from '../../db/tables/events.js';
 import { places } from '../../db/tables/places.js';
@@ -51,7 +51,7 @@ const SOURCES = {
 
 const defineSummaryQuery = (type, { table, isListed, fields }) =>
   definePreparedQuery(`select_${type}_summaries`, (db) => {
-    const isRequested = sql`${table.id} = any(${sql.placeholder('ids')})`;
+    const isRequested = buildInArrayFilter(table.id, 'ids');
     return db
       .select({
         id: table.id,

@@ -2,7 +2,7 @@ import { MAX_UNREAD_COUNT } from '@guzhi/contract/notifications';
 import { and, count, desc, eq, inArray, isNull, or, sql } from 'drizzle-orm';
 
 import { definePageQuery } from '../../db/pagination.js';
-import { definePreparedQuery } from '../../db/preparedQuery.js';
+import { buildInArrayFilter, definePreparedQuery } from '../../db/preparedQuery.js';
 import { eventAnnouncements, events } from '../../db/tables/events.js';
 import { moderationActions } from '../../db/tables/moderation.js';
 import { notifications } from '../../db/tables/notifications.js';
@@ -59,7 +59,7 @@ export const selectNotificationPage = definePageQuery({
   buildQuery: (db, cursorFilter) => selectVisibleNotifications(db, cursorFilter),
 });
 
-const isRequested = sql`${notifications.id} = any(${sql.placeholder('ids')})`;
+const isRequested = buildInArrayFilter(notifications.id, 'ids');
 
 /** The viewer of each row is its own recipient. */
 export const selectNotifications = definePreparedQuery('select_notifications', (db) =>
@@ -96,7 +96,7 @@ export const selectRecipients = definePreparedQuery('select_recipients', (db) =>
     .from(users)
     .where(
       and(
-        sql`${users.id} = any(${sql.placeholder('userIds')})`,
+        buildInArrayFilter(users.id, 'userIds'),
         sql`${users.status} <> 'deleted'`,
         buildBlockFilter(VIEWER_PLACEHOLDER, users.id),
       ),
