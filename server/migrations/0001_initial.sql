@@ -578,8 +578,9 @@ CREATE INDEX "replies_author_index" ON "replies" USING btree ("author_id");--> s
 CREATE INDEX "tags_use_count_index" ON "tags" USING btree ("city_id","use_count","key");--> statement-breakpoint
 CREATE INDEX "saved_items_user_index" ON "saved_items" USING btree ("user_id","created_at","target_id");--> statement-breakpoint
 CREATE INDEX "search_documents_order_index" ON "search_documents" USING btree ("scope","target_time","target_id");--> statement-breakpoint
-CREATE INDEX "search_documents_token_index" ON "search_documents" USING gin ("tokens");--> statement-breakpoint
+CREATE INDEX "search_documents_token_index" ON "search_documents" USING gin ("tokens") WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "users_people_index" ON "users" USING btree ("city_id","created_at","id") WHERE "users"."is_in_people";--> statement-breakpoint
 CREATE INDEX "users_people_industry_index" ON "users" USING btree ("city_id","industry","created_at","id") WHERE "users"."is_in_people";--> statement-breakpoint
 CREATE INDEX "users_people_school_index" ON "users" USING btree ("city_id","school_key","created_at","id") WHERE "users"."is_in_people";--> statement-breakpoint
+CREATE INDEX "users_people_school_industry_index" ON "users" USING btree ("city_id","school_key","industry","created_at","id") WHERE "users"."is_in_people";--> statement-breakpoint
 CREATE INDEX "users_people_cell_index" ON "users" USING btree ("city_id","cell_id","created_at","id") WHERE "users"."is_in_people";

@@ -26,6 +26,9 @@ export const searchDocuments = pgTable(
   },
   (table) => [
     index('search_documents_order_index').on(table.scope, table.targetTime, table.targetId),
-    index('search_documents_token_index').using('gin', table.tokens),
+    // The write that fills the pending list merges it, which takes 2 s at the default of 4,096 KB.
+    index('search_documents_token_index')
+      .using('gin', table.tokens)
+      .with({ gin_pending_list_limit: 256 }),
   ],
 );

@@ -44,6 +44,7 @@ export const users = pgTable(
     definePeopleIndex('users_people_index', table),
     definePeopleIndex('users_people_industry_index', table, table.industry),
     definePeopleIndex('users_people_school_index', table, table.schoolKey),
+    definePeopleIndex('users_people_school_industry_index', table, table.schoolKey, table.industry),
     definePeopleIndex('users_people_cell_index', table, table.cellId),
     check(
       'users_cell_check',

@@ -18,38 +18,47 @@ const PROFILE_FIELDS = {
 };
 
 const cityId = sql.placeholder('cityId');
+const interest = sql.placeholder('interest');
 const isVisibleUser = buildVisibilityFilter(VIEWER_PLACEHOLDER, users);
 const isVisibleMember = and(eq(users.cityId, cityId), users.isInPeople, isVisibleUser);
 
 const MEMBER_FILTERS = {
-  interest: and(
-    eq(peopleInterests.cityId, cityId),
-    eq(peopleInterests.interest, sql.placeholder('interest')),
-  ),
+  interest: sql`${interest} = any(${users.interests})`,
   industry: eq(users.industry, sql.placeholder('industry')),
   schoolKey: eq(users.schoolKey, sql.placeholder('schoolKey')),
   cellIds: sql`${users.cellId} = any(${sql.placeholder('cellIds')})`,
 };
 
+const selectMembers = (db) => db.select({ ...PROFILE_FIELDS, cellId: users.cellId }).from(users);
+
 const defineMemberPage = (name, filterNames) => {
-  const hasInterest = filterNames.includes('interest');
   const filters = filterNames.map((filterName) => MEMBER_FILTERS[filterName]);
   return definePageQuery({
     name,
-    sortColumns: hasInterest
-      ? { createdAt: peopleInterests.userCreatedAt, id: peopleInterests.userId }
-      : { createdAt: users.createdAt, id: users.id },
-    buildQuery: (db, cursorFilter) => {
-      const members = db.select({ ...PROFILE_FIELDS, cellId: users.cellId }).from(users);
-      const source = hasInterest
-        ? members.innerJoin(peopleInterests, eq(peopleInterests.userId, users.id))
-        : members;
-      return source.where(and(isVisibleMember, ...filters, cursorFilter));
-    },
+    sortColumns: { createdAt: users.createdAt, id: users.id },
+    buildQuery: (db, cursorFilter) =>
+      selectMembers(db).where(and(isVisibleMember, ...filters, cursorFilter)),
   });
 };
 
-const memberPageQueries = new Map();
+// Every other filter has an index on users. An array has no ordered index, so it has a table.
+const selectInterestPage = definePageQuery({
+  name: 'members_interest',
+  sortColumns: { createdAt: peopleInterests.userCreatedAt, id: peopleInterests.userId },
+  buildQuery: (db, cursorFilter) =>
+    selectMembers(db)
+      .innerJoin(peopleInterests, eq(peopleInterests.userId, users.id))
+      .where(
+        and(
+          eq(peopleInterests.cityId, cityId),
+          eq(peopleInterests.interest, interest),
+          isVisibleMember,
+          cursorFilter,
+        ),
+      ),
+});
+
+const memberPageQueries = new Map([['members_interest', selectInterestPage]]);
 
 /** Each combination of filters has its own statement, so that PostgreSQL can pick its index. */
 export const selectMemberPage = (db, values) => {

@@ -7,7 +7,7 @@ import { describe, expect, it } from 'vitest';
 import { createTestPost, createTestUser } from '../../../test/factories.js';
 import { listHighlights, listSearchIds, listSearchResults } from '../../../test/searchRequests.js';
 import { startTestServer } from '../../../test/testServer.js';
-import { buildScope } from '../searchIndex/tokens.js';
+import { buildScope } from '../searchIndex/scopes.js';
 import { RESULT_TYPES } from './resultTypes.js';
 
 const server = await startTestServer();

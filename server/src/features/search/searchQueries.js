@@ -2,7 +2,7 @@ import { and, eq, getTableName, isNull, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import { definePageQuery } from '../../db/pagination.js';
-import { definePreparedQuery } from '../../db/preparedQuery.js';
+import { buildInArrayFilter, definePreparedQuery } from '../../db/preparedQuery.js';
 import { searchDocuments } from '../../db/tables/search.js';
 import {
   buildBlockFilter,
@@ -52,11 +52,14 @@ const selectNewestDocuments = (cursorFilter) => sql`(
   ${newestFirst} limit ${sql.placeholder('scanRowCount')}
 )`;
 
+// The subquery hides the value, for which PostgreSQL would otherwise plan each search again.
+const hasTokens = sql`tokens @@ (select ${sql.placeholder('tsquery')}::tsquery)`;
+
 // The scope is one of the tokens, and OFFSET 0 hides the outer order. Either would otherwise let
 // the planner walk the order index, which reads the whole city for an absent word.
 const selectDocumentsByTokens = (cursorFilter) => sql`(
   select target_time, target_id, match_text from (
-    select * from ${searchDocuments} where tokens @@ ${sql.placeholder('tsquery')}::tsquery offset 0
+    select * from ${searchDocuments} where ${hasTokens} offset 0
   ) as ${searchDocuments}
   where ${cursorFilter ?? sql`true`}
 )`;
@@ -103,17 +106,10 @@ export const defineSearchQueries = ({ table, isListed, selectCards }) => {
       isCandidateVisible,
     ),
     selectCardsByIds: definePreparedQuery(`${name}_cards`, (db) =>
-      selectCards(db).where(and(sql`${table.id} = any(${sql.placeholder('ids')})`, isVisible)),
+      selectCards(db).where(and(buildInArrayFilter(table.id, 'ids'), isVisible)),
     ),
   };
 };
-
-// Counting a scope would read all of it, so its time span stands for its size.
-const scopeStartTime = sql`(
-  select min(target_time) from ${searchDocuments} where scope = ${sql.placeholder('scope')}
-)`;
-const scopeSpanSec = sql`extract(epoch from max(target_time) - ${scopeStartTime})`;
-const sampleSpanSec = sql`extract(epoch from max(target_time) - min(target_time))`;
 
 /** Counts each pattern in the newest documents. The rarest is first, and the longer wins a tie. */
 export const selectPatternStatistics = definePreparedQuery('select_pattern_statistics', (db) => {
@@ -123,7 +119,7 @@ export const selectPatternStatistics = definePreparedQuery('select_pattern_stati
       pattern: sql`pattern`,
       matchCount,
       sampleSize: sql`count(match_text)::int`,
-      scopeToSampleRatio: sql`(${scopeSpanSec} / greatest(${sampleSpanSec}, 1))::float`,
+      newestTime: sql`max(target_time)`.mapWith(searchDocuments.targetTime),
     })
     .from(sql`${patterns} left join ${selectNewestDocuments()} as documents on true`)
     .groupBy(sql`pattern`)

@@ -1,8 +1,9 @@
 import { and, eq } from 'drizzle-orm';
 
 import { foldText } from '../../text/foldText.js';
+import { buildScope, listScopeTokens } from './scopes.js';
 import { SOURCES } from './sources.js';
-import { buildScope, buildTsvector, markWordStarts } from './tokens.js';
+import { buildTsvector, markWordStarts } from './tokens.js';
 
 /** Selects the rows of `sourceType` that pass `filter` and belong in the index. */
 export const selectSourceRows = (db, sourceType, filter) => {
@@ -38,6 +39,6 @@ export const buildDocument = (sourceType, row) => {
     authorId: row.authorId ?? null,
     matchText: markWordStarts(text),
     passages,
-    tokens: buildTsvector(scope, text),
+    tokens: buildTsvector(listScopeTokens(scope, row.targetTime), text),
   };
 };

@@ -18,16 +18,12 @@ const listBigrams = (characters) =>
 
 const quoteToken = (token) => `'${token.replace(/['\\]/g, '\\$&')}'`;
 
-/** The documents that one search covers. Articles share a scope, as one can be in every city. */
-export const buildScope = (targetType, cityId) =>
-  targetType === 'article' ? 'article:all' : `${targetType}:${cityId}`;
-
 /** Puts a space before each word, so that a substring search for " dent" is a prefix search. */
 export const markWordStarts = (text) => text.replace(WORD_PATTERN, ' $&');
 
-/** A tsvector literal of the scope, the words, the symbols, and the CJK unigrams and bigrams. */
-export const buildTsvector = (scope, text) => {
-  const tokens = new Set([scope]);
+/** A tsvector literal of `scopeTokens`, the words, the symbols, and the CJK unigrams and bigrams. */
+export const buildTsvector = (scopeTokens, text) => {
+  const tokens = new Set(scopeTokens);
   for (const [segment, word] of text.matchAll(SEGMENT_PATTERN)) {
     const segmentTokens = word ? [truncateWord(word)] : [...segment, ...listBigrams([...segment])];
     segmentTokens.forEach((token) => tokens.add(token));
@@ -35,12 +31,12 @@ export const buildTsvector = (scope, text) => {
   return [...tokens].map(quoteToken).join(' ');
 };
 
-/** A tsquery literal that every document of `scope` containing `term` satisfies. */
-export const buildTsquery = (scope, term) => {
+/** A tsquery literal that every document with `term` and one of `scopeTokens` satisfies. */
+export const buildTsquery = (scopeTokens, term) => {
   const operands = [...term.matchAll(SEGMENT_PATTERN)].flatMap(([segment, word]) => {
     if (word) return `${quoteToken(truncateWord(word))}:*`;
     const characters = [...segment];
     return (characters.length === 1 ? characters : listBigrams(characters)).map(quoteToken);
   });
-  return [quoteToken(scope), ...operands].join(' & ');
+  return [`(${scopeTokens.map(quoteToken).join(' | ')})`, ...operands].join(' & ');
 };
