@@ -3,12 +3,12 @@ import { createAppleIdentityProvider } from './appleIdentityProvider.js';
 import { createDirectoryStorage } from './directoryStorage.js';
 import { ffmpegVideoProcessor } from './ffmpegVideoProcessor.js';
 import { createGoogleIdentityProvider } from './googleIdentityProvider.js';
-import { createLogger } from './logger.js';
+import { createBufferedOutput, createLogger } from './logger.js';
 import { createS3Storage } from './s3Storage.js';
 import { createSmtpMailer } from './smtpMailer.js';
 
 export const createAdapters = (config) => {
-  const logger = createLogger(config.logLevel);
+  const logger = createLogger(config.logLevel, createBufferedOutput());
   return {
     logger,
     db: createDatabase(createPool({ config, logger }, { max: config.databasePoolSize })),

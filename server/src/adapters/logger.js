@@ -1,5 +1,15 @@
 import pino from 'pino';
 
+/** Standard output in batches, because a write for each line takes 5% of a request's time. */
+export const createBufferedOutput = () =>
+  pino.destination({
+    sync: false,
+    minLength: 8192,
+    periodicFlush: 100,
+    // Past this many unwritten bytes, lines are dropped, so a stalled reader cannot exhaust memory.
+    maxLength: 16 * 1024 * 1024,
+  });
+
 const findRootCause = (error) =>
   error.cause instanceof Error ? findRootCause(error.cause) : error;
 
