@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { citySchema } from './cities.js';
+import { citySummarySchema } from './cities.js';
 import {
   createPageSchema,
   idSchema,
@@ -61,7 +61,7 @@ export const previewRequestSchema = z.object({ body: bodySchema, language: z.enu
 const cardShape = {
   id: idSchema,
   cityId: idSchema.nullable(),
-  city: citySchema.pick({ id: true, nameZh: true, nameZhHant: true, nameEn: true }).nullable(),
+  city: citySummarySchema.nullable(),
   titleZh: z.string(),
   titleZhHant: z.string(),
   titleEn: z.string(),

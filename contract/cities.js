@@ -18,6 +18,13 @@ export const citySchema = z
   })
   .meta({ id: 'City' });
 
+export const citySummarySchema = citySchema.pick({
+  id: true,
+  nameZh: true,
+  nameZhHant: true,
+  nameEn: true,
+});
+
 export const cityQuerySchema = pageQuerySchema.extend({
   q: searchTextSchema.optional(),
   ...positionQueryShape,

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { citySchema } from './cities.js';
+import { citySchema, citySummarySchema } from './cities.js';
 import {
   idParamsSchema,
   idSchema,
@@ -102,7 +102,7 @@ export const eventSubscriptionSchema = z.object({ eventId: idSchema });
 const eventCardShape = {
   id: idSchema,
   cityId: idSchema,
-  city: citySchema,
+  city: citySummarySchema,
   hostId: idSchema,
   host: userSummarySchema,
   title: z.string(),
@@ -128,7 +128,12 @@ const eventCardShape = {
 export const eventCardSchema = z.object(eventCardShape).meta({ id: 'EventCard' });
 
 export const eventSchema = z
-  .object({ ...eventCardShape, description: z.string(), linkPreviews: z.array(linkPreviewSchema) })
+  .object({
+    ...eventCardShape,
+    city: citySchema,
+    description: z.string(),
+    linkPreviews: z.array(linkPreviewSchema),
+  })
   .meta({ id: 'Event' });
 
 export const rsvpSchema = z

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { citySchema } from './cities.js';
+import { citySummarySchema } from './cities.js';
 import { idSchema, pageQuerySchema, timestampSchema } from './common.js';
 import { MAX_LENGTH } from './limits.js';
 import { linkPreviewSchema } from './links.js';
@@ -76,7 +76,7 @@ export const postSchema = z
   .object({
     ...postShape,
     body: z.string(),
-    city: citySchema.pick({ id: true, nameZh: true, nameZhHant: true, nameEn: true }),
+    city: citySummarySchema,
     placeId: idSchema.nullable(),
     place: z
       .object({ id: idSchema, nameZh: z.string().nullable(), nameEn: z.string().nullable() })

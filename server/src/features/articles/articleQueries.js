@@ -6,6 +6,7 @@ import { definePreparedQuery } from '../../db/preparedQuery.js';
 import { articles } from '../../db/tables/articles.js';
 import { cities } from '../../db/tables/cities.js';
 import { media } from '../../db/tables/media.js';
+import { CITY_SUMMARY_FIELDS } from '../cities/cityQueries.js';
 import { selectFirstMedia, selectMediaList } from '../media/mediaViews.js';
 import { buildVisibilityFilter, VIEWER_PLACEHOLDER } from '../visibility/visibilityFilter.js';
 
@@ -14,12 +15,7 @@ const isArticleVisible = buildVisibilityFilter(VIEWER_PLACEHOLDER, articles);
 const CARD_FIELDS = {
   id: articles.id,
   cityId: articles.cityId,
-  city: {
-    id: cities.id,
-    nameZh: cities.nameZh,
-    nameZhHant: cities.nameZhHant,
-    nameEn: cities.nameEn,
-  },
+  city: CITY_SUMMARY_FIELDS,
   titleZh: articles.titleZh,
   titleZhHant: articles.titleZhHant,
   titleEn: articles.titleEn,

@@ -8,6 +8,13 @@ const { sourceId, population, popularityRank, nameKeys, regionKeys, searchText, 
   getTableColumns(cities);
 export { CITY_FIELDS };
 
+export const CITY_SUMMARY_FIELDS = {
+  id: cities.id,
+  nameZh: cities.nameZh,
+  nameZhHant: cities.nameZhHant,
+  nameEn: cities.nameEn,
+};
+
 const selectCity = definePreparedQuery('select_city', (db) =>
   db
     .select(CITY_FIELDS)

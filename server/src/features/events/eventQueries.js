@@ -6,7 +6,7 @@ import { definePreparedQuery } from '../../db/preparedQuery.js';
 import { cities } from '../../db/tables/cities.js';
 import { events, isRsvpActive, rsvps } from '../../db/tables/events.js';
 import { users } from '../../db/tables/users.js';
-import { CITY_FIELDS } from '../cities/cityQueries.js';
+import { CITY_FIELDS, CITY_SUMMARY_FIELDS } from '../cities/cityQueries.js';
 import { selectFirstMedia } from '../media/mediaViews.js';
 import { USER_SUMMARY_FIELDS } from '../users/userSummary.js';
 import {
@@ -37,7 +37,7 @@ const VIEWER_RSVP_FIELDS = {
 const CARD_FIELDS = {
   ...VIEWER_RSVP_FIELDS,
   id: events.id,
-  city: CITY_FIELDS,
+  city: CITY_SUMMARY_FIELDS,
   host: USER_SUMMARY_FIELDS,
   title: events.title,
   startLocal: events.startLocal,
@@ -110,7 +110,7 @@ export const selectEndedViewerEvents = defineListQuery({
 });
 
 export const selectEventDetail = definePreparedQuery('select_event_detail', (db) =>
-  selectEvents(db, { ...CARD_FIELDS, description: events.description }).where(
+  selectEvents(db, { ...CARD_FIELDS, city: CITY_FIELDS, description: events.description }).where(
     and(isRequestedEvent, isEventVisible),
   ),
 );

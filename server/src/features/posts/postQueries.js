@@ -6,6 +6,7 @@ import { cities } from '../../db/tables/cities.js';
 import { places } from '../../db/tables/places.js';
 import { posts, postTags, replies } from '../../db/tables/posts.js';
 import { users } from '../../db/tables/users.js';
+import { CITY_SUMMARY_FIELDS } from '../cities/cityQueries.js';
 import { selectFirstMedia, selectMediaCount, selectMediaList } from '../media/mediaViews.js';
 import { USER_SUMMARY_FIELDS } from '../users/userSummary.js';
 import {
@@ -95,12 +96,7 @@ export const selectPostDetail = definePreparedQuery('select_post_detail', (db) =
       ...COMMON_FIELDS,
       body: posts.body,
       media: selectMediaList(posts.id),
-      city: {
-        id: cities.id,
-        nameZh: cities.nameZh,
-        nameZhHant: cities.nameZhHant,
-        nameEn: cities.nameEn,
-      },
+      city: CITY_SUMMARY_FIELDS,
       place: { id: places.id, nameZh: places.nameZh, nameEn: places.nameEn },
       pinnedReplyId: posts.pinnedReplyId,
       editedAt: posts.editedAt,
@@ -135,6 +131,15 @@ export const addToReplyCount = definePreparedQuery('add_to_reply_count', (db) =>
     .update(posts)
     .set({ replyCount: sql`${posts.replyCount} + ${sql.placeholder('delta')}` })
     .where(eq(posts.id, sql.placeholder('postId'))),
+);
+
+/** Like `lockVisiblePost`, and counts a new reply in the same statement. */
+export const incrementReplyCount = definePreparedQuery('increment_reply_count', (db) =>
+  db
+    .update(posts)
+    .set({ replyCount: sql`${posts.replyCount} + 1` })
+    .where(isRequestedPost)
+    .returning({ authorId: posts.authorId }),
 );
 
 export const isPlaceVisible = async (db, viewer, placeId) =>

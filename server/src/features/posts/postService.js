@@ -41,7 +41,7 @@ const checkPinnedReply = async (db, viewer, postId, replyId) => {
 };
 
 /** Every write to a post or its replies takes this lock first. */
-export const lockPost = async (db, viewer, postId) => {
+const lockPost = async (db, viewer, postId) => {
   const [post] = await lockVisiblePost(db, { postId, viewerId: viewer.id });
   if (!post) throw createNotFoundError('post', postId);
   return post;

@@ -5,8 +5,7 @@ import { createNotifications } from '../notifications/createNotifications.js';
 import { consumeRateLimit } from '../rateLimits/rateLimitService.js';
 import { syncScamWarning } from '../scamDetection/scamWarnings.js';
 import { indexContent } from '../searchIndex/searchIndex.js';
-import { addToReplyCount } from './postQueries.js';
-import { lockPost } from './postService.js';
+import { addToReplyCount, incrementReplyCount } from './postQueries.js';
 import { insertReply, lockReply, selectVisibleReply, updateReplyRow } from './replyQueries.js';
 import { getReply } from './replyViews.js';
 
@@ -28,7 +27,8 @@ export const createReply = async (context, viewer, { postId, parentId, body }, i
   const request = { userId: viewer.id, resourceType: 'reply', idempotencyKey };
   const replyId = await createOnce(context, request, async (tx, id) => {
     await consumeRateLimit(tx, 'replies', viewer.id);
-    const post = await lockPost(tx.db, viewer, postId);
+    const [post] = await incrementReplyCount(tx.db, { postId, viewerId: viewer.id });
+    if (!post) throw createNotFoundError('post', postId);
     const parent = parentId ? await getParentReply(tx.db, viewer, postId, parentId) : null;
     await insertReply(tx.db, {
       id,
@@ -42,7 +42,6 @@ export const createReply = async (context, viewer, { postId, parentId, body }, i
     });
     await indexContent(tx.db, 'reply', id);
     await syncScamWarning(tx, 'reply', { id, authorId: viewer.id, body });
-    await addToReplyCount(tx.db, { postId, delta: 1 });
     await createNotifications(tx, {
       userIds: parent ? [post.authorId, parent.author.id] : [post.authorId],
       type: 'reply_created',
