@@ -36,7 +36,7 @@ const saveArticle = async (tx, viewer, storedArticle, changes) => {
   const now = tx.clock.now();
   const article = await updateArticleRow(tx.db, storedArticle.id, {
     ...changes,
-    ...(await buildDerivedColumns(changes)),
+    ...buildDerivedColumns(changes),
     version: storedArticle.version + 1,
     updatedAt: now,
     // The first date stays, so that a corrected article does not return to the top of the list.

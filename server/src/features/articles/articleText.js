@@ -12,18 +12,21 @@ const buildExcerpt = (body) => {
 };
 
 /** A URL with converted characters would name another page, so link destinations stay as typed. */
-const convertBody = async (body) => {
-  const parts = body
-    .split(LINK_DESTINATION)
-    .map((part) => (LINK_DESTINATION.test(part) ? part : convertToTraditional(part)));
-  return (await Promise.all(parts)).join('');
+const convertArticle = (title, body) => {
+  const parts = body.split(LINK_DESTINATION);
+  const [convertedTitle, ...convertedParts] = convertToTraditional([title, ...parts]);
+  const bodyParts = parts.map((part, index) =>
+    LINK_DESTINATION.test(part) ? part : convertedParts[index],
+  );
+  return { title: convertedTitle, body: bodyParts.join('') };
 };
 
 /** The columns that follow from the changed texts. An undefined text leaves its columns undefined. */
-export const buildDerivedColumns = async ({ titleZh, bodyZh, bodyEn }) => {
-  const bodyZhHant = bodyZh && (await convertBody(bodyZh));
+export const buildDerivedColumns = ({ titleZh, bodyZh, bodyEn }) => {
+  const converted = convertArticle(titleZh ?? '', bodyZh ?? '');
+  const bodyZhHant = bodyZh && converted.body;
   return {
-    titleZhHant: titleZh && (await convertToTraditional(titleZh)),
+    titleZhHant: titleZh && converted.title,
     bodyZhHant,
     excerptZh: bodyZh && buildExcerpt(bodyZh),
     excerptZhHant: bodyZhHant && buildExcerpt(bodyZhHant),
