@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull } from 'drizzle-orm';
+import { and, eq, inArray, isNull, ne, notExists } from 'drizzle-orm';
 
 import { identities } from '../../db/tables/auth.js';
 import { moderationActions, suspendedIdentities } from '../../db/tables/moderation.js';
@@ -21,6 +21,8 @@ const computeIdentityHmacs = (config, email, providerIdentities) => {
   return authIds.map((authId) => computeHmac(config, authId));
 };
 
+const buildHmacFilter = (hmacs) => inArray(suspendedIdentities.hmac, hmacs);
+
 const listUserHmacs = async ({ db, config }, user) => {
   const providerIdentities = await db
     .select()
@@ -29,36 +31,70 @@ const listUserHmacs = async ({ db, config }, user) => {
   return computeIdentityHmacs(config, user.email, providerIdentities);
 };
 
-/** Call it when a suspended account is deleted, before its `identities` rows are. */
+/** Call it at a suspension, and again before a suspended user's `identities` rows are deleted. */
 export const retainSuspendedIdentities = async (tx, user) => {
   const hmacs = await listUserHmacs(tx, user);
   await tx.db
     .insert(suspendedIdentities)
     .values(hmacs.map((hmac) => ({ hmac })))
-    .onConflictDoNothing();
+    // A no-op update, because DO NOTHING would not lock the row against a concurrent release.
+    .onConflictDoUpdate({
+      target: suspendedIdentities.hmac,
+      set: { hmac: suspendedIdentities.hmac },
+    });
 };
 
-/** Call it when a suspension is lifted, so that the user's next account starts active. */
+const hasSuspendedAlias = async (db, user) => {
+  if (!user.email) return false;
+  const mailbox = canonicalizeEmail(user.email);
+  const suspendedUsers = await db
+    .select({ email: users.email })
+    .from(users)
+    .where(and(eq(users.status, 'suspended'), ne(users.id, user.id)));
+  return suspendedUsers.some(({ email }) => email && canonicalizeEmail(email) === mailbox);
+};
+
+/**
+ * Call it when a suspension is lifted, so that the user's next account starts active. The mailbox
+ * is released with the last of its suspended accounts.
+ */
 export const releaseSuspendedIdentities = async (tx, user) => {
   const hmacs = await listUserHmacs(tx, user);
-  await tx.db.delete(suspendedIdentities).where(inArray(suspendedIdentities.hmac, hmacs));
+  // Serializes the decisions about accounts that share a mailbox.
+  await tx.db.select().from(suspendedIdentities).where(buildHmacFilter(hmacs)).for('update');
+
+  const releasedHmacs = (await hasSuspendedAlias(tx.db, user))
+    ? await listUserHmacs(tx, { ...user, email: null })
+    : hmacs;
+  await tx.db.delete(suspendedIdentities).where(buildHmacFilter(releasedHmacs));
 };
 
-/** Suspends a new account that has the mailbox or a provider id of a deleted, suspended one. */
-export const inheritSuspension = async (
-  { db, config, clock },
-  userId,
-  email,
-  providerIdentities = [],
-) => {
+/** An account is new until it completes onboarding or a moderator unsuspends it. */
+const suspendNewAccount = async (db, userId) => {
+  const unsuspensions = db
+    .select()
+    .from(moderationActions)
+    .where(and(eq(moderationActions.authorId, userId), eq(moderationActions.action, 'unsuspend')));
+  const isNew = and(eq(users.status, 'active'), isNull(users.cityId), notExists(unsuspensions));
+  const [user] = await db
+    .update(users)
+    .set({ status: 'suspended' })
+    .where(and(eq(users.id, userId), isNew))
+    .returning();
+  return user;
+};
+
+/** Suspends a new account that has the mailbox or a provider id of a suspended one, deleted or not. */
+export const inheritSuspension = async (tx, userId, email, providerIdentities = []) => {
+  const { db, config, clock } = tx;
   const hmacs = computeIdentityHmacs(config, email, providerIdentities);
-  const matchCount = await db.$count(suspendedIdentities, inArray(suspendedIdentities.hmac, hmacs));
+  const matchCount = await db.$count(suspendedIdentities, buildHmacFilter(hmacs));
   if (matchCount === 0) return;
 
-  const isNewAccount = and(eq(users.id, userId), eq(users.status, 'active'), isNull(users.cityId));
-  const { rowCount } = await db.update(users).set({ status: 'suspended' }).where(isNewAccount);
-  if (rowCount === 0) return;
+  const user = await suspendNewAccount(db, userId);
+  if (!user) return;
 
+  await retainSuspendedIdentities(tx, user);
   await db.insert(moderationActions).values({
     targetType: 'user',
     targetId: userId,

@@ -1,4 +1,7 @@
-import { releaseSuspendedIdentities } from '../auth/suspendedIdentities.js';
+import {
+  releaseSuspendedIdentities,
+  retainSuspendedIdentities,
+} from '../auth/suspendedIdentities.js';
 import { updateUser } from '../users/userQueries.js';
 import { findActiveSuspension, selectHideActions } from './actionQueries.js';
 import { acceptOpenAppeal, rejectOpenAppeals } from './appealQueries.js';
@@ -79,6 +82,7 @@ const suspendAuthor = async (tx, request) => {
   const includesAllContent = input.hideScope === 'all';
   const suspension = await logModeratorAction(tx, request, { reason, includesAllContent });
   await updateUser(tx.db, target.authorId, { status: 'suspended' });
+  await retainSuspendedIdentities(tx, request.author);
   await resolveReports(tx, target.id, 'actioned');
   await notifyAuthor(tx, 'account_suspended', suspension);
   if (!includesAllContent) return followUps;
@@ -114,8 +118,8 @@ const rejectAppeal = async (tx, request) => {
 };
 
 /**
- * Each handler takes `(tx, {target, moderationCase, moderator, input})` under the case's locks.
- * It returns the tasks that must run after the commit, as `{taskName, payload}`.
+ * Each handler takes `(tx, {target, author, moderationCase, moderator, input})` under the case's
+ * locks. It returns the tasks that must run after the commit, as `{taskName, payload}`.
  */
 export const ACTION_HANDLERS = {
   dismiss: dismissReports,

@@ -9,6 +9,7 @@ import {
   createTestModerator,
   sendAppeal,
 } from '../../../test/moderationFactories.js';
+import { sendOverlappingRequests } from '../../../test/overlappingRequests.js';
 import { startTestServer } from '../../../test/testServer.js';
 import { suspendedIdentities } from '../../db/tables/moderation.js';
 import { MINUTE_MS } from '../../time.js';
@@ -25,8 +26,8 @@ const signInWithEmail = async (email) => {
   return toTestUser(await signInByEmail({ ...server, email }));
 };
 
-const signInWithGoogle = async (sub) => {
-  const idToken = await createIdToken('google', { sub });
+const signInWithGoogle = async (sub, email) => {
+  const idToken = await createIdToken('google', { sub, email, email_verified: true });
   return toTestUser(await requireSuccess(server.anonymousApi.post('/auth/google', { idToken })));
 };
 
@@ -101,22 +102,99 @@ describe.each([
   });
 });
 
-describe('after the deletion of a suspended account', () => {
-  it.each([
-    ['first@example.com', 'first+new@example.com', 'suspended'],
-    ['second+old@example.com', 'second@example.com', 'suspended'],
-    ['third.user@gmail.com', 't.hirduser+new@googlemail.com', 'suspended'],
-    ['fourth.user@example.com', 'fourthuser@example.com', 'active'],
-  ])('of %s, %s starts %s', async (deletedEmail, newEmail, expectedStatus) => {
-    await suspendAndDelete(await signInWithEmail(deletedEmail));
+describe.each([
+  ['suspended', (user) => applyUserAction(user, 'suspend')],
+  ['suspended and deleted', suspendAndDelete],
+])('after an account is %s', (_, suspendUser) => {
+  /** Resolves to the unique prefix of the account's address. */
+  const createSuspendedAccount = async (emailSuffix) => {
+    const prefix = randomUUID();
+    await suspendUser(await signInWithEmail(`${prefix}${emailSuffix}`));
+    return prefix;
+  };
 
-    expect((await signInWithEmail(newEmail)).status).toBe(expectedStatus);
+  it.each([
+    ['user@example.com', 'user+new@example.com', 'suspended'],
+    ['user+old@example.com', 'user@example.com', 'suspended'],
+    ['test.user@gmail.com', 't.estuser+new@googlemail.com', 'suspended'],
+    ['test.user@example.com', 'testuser@example.com', 'active'],
+  ])('with %s, %s starts %s', async (suspendedEmail, newEmail, expectedStatus) => {
+    const prefix = await createSuspendedAccount(suspendedEmail);
+
+    expect((await signInWithEmail(`${prefix}${newEmail}`)).status).toBe(expectedStatus);
   });
 
   it('a second alias also starts suspended', async () => {
-    await suspendAndDelete(await signInWithEmail('fifth@example.com'));
-    await signInWithEmail('fifth+1@example.com');
+    const prefix = await createSuspendedAccount('@example.com');
+    await signInWithEmail(`${prefix}+1@example.com`);
 
-    expect((await signInWithEmail('fifth+2@example.com')).status).toBe('suspended');
+    expect((await signInWithEmail(`${prefix}+2@example.com`)).status).toBe('suspended');
+  });
+
+  it('an alias that a provider verified starts suspended', async () => {
+    const prefix = await createSuspendedAccount('+old@gmail.com');
+
+    expect((await signInWithGoogle(randomUUID(), `${prefix}@gmail.com`)).status).toBe('suspended');
+  });
+});
+
+describe('the accounts of one mailbox', () => {
+  const createMailbox = () => {
+    const localPart = randomUUID();
+    return { signInWithTag: (tag) => signInWithEmail(`${localPart}+${tag}@example.com`) };
+  };
+
+  const createSuspendedPair = async () => {
+    const { signInWithTag } = createMailbox();
+    const firstUser = await signInWithTag('first');
+    await applyUserAction(firstUser, 'suspend');
+    return { signInWithTag, firstUser, secondUser: await signInWithTag('second') };
+  };
+
+  it('start suspended while one of them is still suspended', async () => {
+    const { signInWithTag, secondUser } = await createSuspendedPair();
+
+    await applyUserAction(secondUser, 'unsuspend');
+
+    expect((await signInWithTag('third')).status).toBe('suspended');
+  });
+
+  it('stay active once unsuspended, although another is still suspended', async () => {
+    const { signInWithTag, secondUser } = await createSuspendedPair();
+
+    await applyUserAction(secondUser, 'unsuspend');
+
+    expect((await signInWithTag('second')).status).toBe('active');
+  });
+
+  it('start active after all of them are unsuspended concurrently', async () => {
+    const { signInWithTag, firstUser, secondUser } = await createSuspendedPair();
+
+    await sendOverlappingRequests(
+      server,
+      (db) => db.select().from(suspendedIdentities).for('update'),
+      [firstUser, secondUser].map((user) => () => applyUserAction(user, 'unsuspend')),
+    );
+
+    expect((await signInWithTag('third')).status).toBe('active');
+  });
+
+  it('stay active when they completed onboarding before the suspension', async () => {
+    const { signInWithTag } = createMailbox();
+    const { api } = await signInWithTag('first');
+    await requireSuccess(api.patch('/me', { displayName: 'Test user', cityId: moderator.cityId }));
+
+    await applyUserAction(await signInWithTag('second'), 'suspend');
+
+    expect((await signInWithTag('first')).status).toBe('active');
+  });
+
+  it('start suspended after one of them inherits a suspension by its provider id', async () => {
+    const subject = randomUUID();
+    await suspendAndDelete(await signInWithGoogle(subject));
+
+    await signInWithGoogle(subject, 'inherited@gmail.com');
+
+    expect((await signInWithEmail('inherited+new@gmail.com')).status).toBe('suspended');
   });
 });
