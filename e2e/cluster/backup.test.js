@@ -5,10 +5,12 @@ import { promisify } from 'node:util';
 
 import { requireSuccess } from '@guzhi/dev/apiClient.js';
 import { createTemporaryDatabase } from '@guzhi/dev/database.js';
+import { createEventFixture, createTestRsvp } from '@guzhi/server/test/eventFactories.js';
 import { createTestPost, createTestReply, createTestUser } from '@guzhi/server/test/factories.js';
 import { createTestImage, fetchFile } from '@guzhi/server/test/mediaFactories.js';
 import { CHINATOWN_POSITION, updateTestLocation } from '@guzhi/server/test/peopleFactories.js';
 import { createTestPlace } from '@guzhi/server/test/placeFactories.js';
+import { connectTestSocket, waitForSocketEvent } from '@guzhi/server/test/sockets.js';
 import { afterAll, expect, test } from 'vitest';
 
 import { createCluster } from './support/cluster.js';
@@ -41,6 +43,7 @@ const post = await createTestPost(author, { mediaIds: [image.id] });
 const reply = await createTestReply(author, post);
 const place = await createTestPlace(author);
 await updateTestLocation(author, CHINATOWN_POSITION);
+const { event, host, viewer } = await createEventFixture(server);
 const mailRecipient = await enqueueTestMail(server);
 
 await runDocumentedCommands('Back up');
@@ -48,7 +51,9 @@ await server.kill('SIGKILL');
 await rm(cluster.env.MEDIA_DIRECTORY, { recursive: true });
 await runDocumentedCommands('Restore', restoredEnv);
 
-const restoredServer = await cluster.startServer({ env: { ...restoredEnv, JOB_CONCURRENCY: '1' } });
+const [restoredServer, otherRestoredServer] = await cluster.startServerPair({
+  env: { ...restoredEnv, JOB_CONCURRENCY: '1' },
+});
 const api = restoredServer.getApi(author);
 
 const listIds = async (listPath) =>
@@ -76,4 +81,13 @@ test('orders a new reply after a restored one', async () => {
 
 test('runs a job that was queued before the backup', async () => {
   await expect.poll(() => cluster.listMails(mailRecipient)).toHaveLength(1);
+});
+
+test('delivers a socket event between two restored processes', async () => {
+  const socket = await connectTestSocket(otherRestoredServer, host.token);
+  const payload = waitForSocketEvent(socket, 'rsvp:changed');
+
+  await createTestRsvp({ api: restoredServer.getApi(viewer) }, event);
+
+  expect(await payload).toMatchObject({ eventId: event.id, going: 1 });
 });

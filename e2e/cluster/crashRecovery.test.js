@@ -1,3 +1,4 @@
+import { getFileStatus } from '@guzhi/server/test/mediaFactories.js';
 import { beforeAll, expect, test } from 'vitest';
 
 import { createCluster } from './support/cluster.js';
@@ -15,14 +16,15 @@ const PROMOTION_AUDIT_SQL = `
 
 const cluster = await createCluster({ JOB_CONCURRENCY: '2' });
 const acknowledgedWrites = [];
+let server;
 
 beforeAll(async () => {
   await cluster.runQuery(PROMOTION_AUDIT_SQL);
-  let server = await cluster.startServer();
+  server = await cluster.startServer();
   for (let killIndex = 0; killIndex < KILL_COUNT; killIndex += 1) {
     const otherServer = await cluster.startServer();
-    // Spreads the kills over a round's 36 writes.
-    const killThreshold = 1 + Math.floor(killIndex * 1.7);
+    // Spreads the kills over the 39 writes that a round sends to `server`.
+    const killThreshold = 1 + Math.floor(killIndex * 1.9);
     acknowledgedWrites.push(...(await killDuringWrites({ server, otherServer, killThreshold })));
     server = otherServer;
   }
@@ -39,7 +41,7 @@ test('interrupts writes of every type', () => {
     .map(({ type }) => type);
 
   expect(new Set(retriedTypes)).toEqual(
-    new Set(['post', 'reply', 'review', 'rsvp', 'cancellation']),
+    new Set(['post', 'reply', 'review', 'rsvp', 'cancellation', 'profile', 'upload']),
   );
 });
 
@@ -47,6 +49,7 @@ test.each([
   ['post', `select id as key from posts where body = 'Test post'`],
   ['reply', 'select id as key from replies'],
   ['review', 'select id as key from reviews'],
+  ['profile', `select id as key from users where school = 'Test school'`],
 ])('stores exactly one row for each acknowledged %s', async (type, query) => {
   const expectedIds = listWrites(type).map(({ result }) => result.id);
 
@@ -62,10 +65,33 @@ test.each([
   expect(await selectSortedKeys(query)).toEqual(expectedKeys.sort());
 });
 
+test('serves each acknowledged upload', async () => {
+  const statuses = new Set();
+  for (const { result } of listWrites('upload'))
+    statuses.add(await getFileStatus(server, result.url));
+
+  expect(statuses).toEqual(new Set([200]));
+});
+
 test.each([
   ['posts', 'reply_count', 'replies where post_id = posts.id'],
   ['tags', 'use_count', 'post_tags where city_id = tags.city_id and tag_key = tags.key'],
   ['places', 'rating_count', 'reviews where place_id = places.id'],
+  ...[1, 2, 3, 4, 5].map((rating) => [
+    'places',
+    `rating_counts[${rating}]`,
+    `reviews where place_id = places.id and rating = ${rating}`,
+  ]),
+  [
+    'people_schools',
+    'member_count',
+    'users where city_id = people_schools.city_id and school_key = people_schools.school_key',
+  ],
+  [
+    'people_cells',
+    'member_count',
+    `users where city_id = people_cells.city_id and people_cells.school_key in ('', school_key)`,
+  ],
   ['events', 'going_count', `rsvps where event_id = events.id and state = 'going'`],
   ['events', 'waitlist_count', `rsvps where event_id = events.id and state = 'waitlist'`],
 ])('keeps %s.%s equal to its row count', async (table, column, countedRows) => {

@@ -1,3 +1,6 @@
+import { rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
 import { createTestUser } from '@guzhi/server/test/factories.js';
 import {
   createTestImage,
@@ -8,7 +11,11 @@ import {
 import { expect, test } from 'vitest';
 
 import { createCluster } from './support/cluster.js';
-import { enqueueTestTranscoding, SERVICE_UNAVAILABLE } from './support/scenarios.js';
+import {
+  enqueueTestTranscoding,
+  SERVICE_UNAVAILABLE,
+  uploadImageToEach,
+} from './support/scenarios.js';
 
 const cluster = await createCluster();
 const [server, fullServer] = await Promise.all([
@@ -17,10 +24,25 @@ const [server, fullServer] = await Promise.all([
 ]);
 const jpegBytes = await drawImage().jpeg().toBuffer();
 
-test('returns 503 for an upload', async () => {
-  const uploader = await createTestUser(fullServer);
+test('returns 503 for an upload only on the process whose disk is full', async () => {
+  const responses = await uploadImageToEach([fullServer, server], await createTestUser(server));
 
-  expect(await uploadFile(uploader, jpegBytes)).toMatchObject(SERVICE_UNAVAILABLE);
+  expect(responses).toMatchObject([SERVICE_UNAVAILABLE, { status: 201 }]);
+});
+
+test('returns 503 on both processes until the media directory is writable again', async () => {
+  const uploader = await createTestUser(server);
+  const mediaDirectory = path.join(cluster.directory, 'unwritable-media');
+  const servers = await cluster.startServerPair({ env: { MEDIA_DIRECTORY: mediaDirectory } });
+  // A file at the directory's path, because permissions do not stop root.
+  await writeFile(mediaDirectory, '');
+
+  const faultResponses = await uploadImageToEach(servers, uploader);
+  await rm(mediaDirectory);
+  const recoveryResponses = await uploadImageToEach(servers, uploader);
+
+  expect(faultResponses).toMatchObject([SERVICE_UNAVAILABLE, SERVICE_UNAVAILABLE]);
+  expect(recoveryResponses).toMatchObject([{ status: 201 }, { status: 201 }]);
 });
 
 test('serves stored media after a refused upload', async () => {

@@ -8,7 +8,7 @@ import { expect, test } from 'vitest';
 
 import { createCluster } from './support/cluster.js';
 import { measurePeakGrowth } from './support/measurePeakGrowth.js';
-import { openRequest } from './support/scenarios.js';
+import { openRequest, startUpload } from './support/scenarios.js';
 
 const MAX_MEMORY_GROWTH_MEGABYTES = 100;
 
@@ -20,17 +20,8 @@ const listTemporaryFiles = () => readdir(cluster.env.TMPDIR);
 
 const waitForClose = (request) => new Promise((resolve) => request.once('close', resolve));
 
-/** Sends `bytes` as the start of a file, and then nothing. */
-const startStalledUpload = async (bytes) => {
-  const headers = { 'content-type': 'multipart/form-data; boundary=boundary' };
-  const request = openRequest(server, user, '/media', headers);
-  request.write('--boundary\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n');
-  await new Promise((resolve) => request.write(bytes, resolve));
-  return request;
-};
-
 test('closes a stalled upload and deletes its temporary file', async () => {
-  const request = await startStalledUpload('partial file');
+  const request = await startUpload(server, user, 'partial file');
   await expect.poll(listTemporaryFiles).toHaveLength(1);
 
   await waitForClose(request);
@@ -50,7 +41,9 @@ test('accepts an image beside 400 MB of stalled uploads, in bounded memory', asy
   const bytes = Buffer.alloc(20_000_000);
 
   const growthMegabytes = await measurePeakGrowth(server.getResidentMegabytes, async () => {
-    const requests = await Promise.all(Array.from({ length: 20 }, () => startStalledUpload(bytes)));
+    const requests = await Promise.all(
+      Array.from({ length: 20 }, () => startUpload(server, user, bytes)),
+    );
     await createTestImage(user);
     for (const request of requests) request.destroy();
   });
@@ -79,4 +72,19 @@ test.each([
   request.destroy();
 
   expect(response.statusCode).toBe(413);
+});
+
+test('refuses 400 MB of JSON bodies in bounded memory', async () => {
+  const bytes = Buffer.alloc(20_000_000, ' ');
+  const sendBody = () => {
+    const request = openRequest(server, user, '/posts');
+    request.write(bytes);
+    return waitForClose(request);
+  };
+
+  const growthMegabytes = await measurePeakGrowth(server.getResidentMegabytes, () =>
+    Promise.all(Array.from({ length: 20 }, sendBody)),
+  );
+
+  expect(growthMegabytes).toBeLessThan(MAX_MEMORY_GROWTH_MEGABYTES);
 });

@@ -13,33 +13,38 @@ import {
   uploadFile,
 } from '@guzhi/server/test/mediaFactories.js';
 import { defineStorageTests } from '@guzhi/server/test/storageSuite.js';
-import { afterAll, afterEach, describe, expect, test } from 'vitest';
+import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { createCluster } from './support/cluster.js';
 import { measurePeakGrowth } from './support/measurePeakGrowth.js';
-import { enqueueTestTranscoding, SERVICE_UNAVAILABLE } from './support/scenarios.js';
+import {
+  enqueueTestTranscoding,
+  SERVICE_UNAVAILABLE,
+  uploadImageToEach,
+} from './support/scenarios.js';
 import { buildS3Env, startSeaweedfs } from './support/seaweedfs.js';
 import { startTcpProxy } from './support/tcpProxy.js';
 
-const settings = await startSeaweedfs();
+const { settings, setQuota } = await startSeaweedfs();
 const s3Proxy = await startTcpProxy(settings.endpoint);
 const cluster = await createCluster(buildS3Env({ ...settings, endpoint: s3Proxy.url }));
-const [server, otherServer] = await Promise.all([cluster.startServer(), cluster.startServer()]);
+const servers = await cluster.startServerPair();
+const [server, otherServer] = servers;
 const uploader = await createTestUser(server);
 
 afterEach(s3Proxy.restore);
 afterAll(s3Proxy.stop);
 
+const storage = createS3Storage(settings);
+
+const storeLargeFile = async (key) => {
+  const sourcePath = path.join(cluster.directory, key);
+  await writeFile(sourcePath, '');
+  await truncate(sourcePath, MAX_VIDEO_BYTES);
+  await storage.writeFile(key, sourcePath);
+};
+
 describe('the adapter', () => {
-  const storage = createS3Storage(settings);
-
-  const storeLargeFile = async (key) => {
-    const sourcePath = path.join(cluster.directory, key);
-    await writeFile(sourcePath, '');
-    await truncate(sourcePath, MAX_VIDEO_BYTES);
-    await storage.writeFile(key, sourcePath);
-  };
-
   const countBytes = (stream) => stream.reduce((byteCount, chunk) => byteCount + chunk.length, 0);
 
   defineStorageTests(storage);
@@ -88,7 +93,7 @@ describe('server processes on one bucket', () => {
     expect(file).toMatchObject({ status: 206, bytes: Buffer.from('ffd8', 'hex') });
   });
 
-  test('returns 503 for an upload that the bucket refuses', async () => {
+  test('returns 503 for an upload with a wrong secret', async () => {
     const unauthorizedServer = await cluster.startServer({
       env: { S3_SECRET_ACCESS_KEY: 'wrong' },
     });
@@ -118,15 +123,84 @@ describe('server processes on one bucket', () => {
     await expect.poll(getVideoUrl).not.toBe(originalUrl);
     expect(await getFileStatus(server, await getVideoUrl())).toBe(200);
   });
+});
 
-  test.each([
-    ['drops', s3Proxy.dropConnections],
-    ['hangs', s3Proxy.hangConnections],
-  ])('returns 503 for an upload when the connection %s', async (_, startOutage) => {
+describe.each([
+  ['drops', s3Proxy.dropConnections],
+  ['hangs', s3Proxy.hangConnections],
+])('when the S3 connection %s', (_, startOutage) => {
+  test('both processes return 503 for an upload', async () => {
     startOutage();
 
-    const response = await uploadFile(uploader, await drawImage().jpeg().toBuffer());
+    const responses = await uploadImageToEach(servers, uploader);
 
-    expect(response).toMatchObject(SERVICE_UNAVAILABLE);
+    expect(responses).toMatchObject([SERVICE_UNAVAILABLE, SERVICE_UNAVAILABLE]);
+  });
+
+  test('both processes accept an upload after the outage', async () => {
+    startOutage();
+    await uploadImageToEach(servers, uploader);
+
+    s3Proxy.restore();
+
+    await expect
+      .poll(() => uploadImageToEach(servers, uploader))
+      .toMatchObject([{ status: 201 }, { status: 201 }]);
+  });
+});
+
+describe('when the bucket is full', () => {
+  let storedImage;
+
+  const isBucketWritable = () =>
+    storage.writeFile('probe.js', import.meta.filename).then(
+      () => true,
+      () => false,
+    );
+
+  // Repeated, because a bucket's size and its read-only flag each take a moment to propagate.
+  const applyQuota = (megabytes, { isWritable }) =>
+    vi.waitFor(
+      async () => {
+        await setQuota(megabytes);
+        expect(await isBucketWritable()).toBe(isWritable);
+      },
+      { timeout: 120_000 },
+    );
+
+  const lowerQuota = () => applyQuota(1, { isWritable: false });
+  const raiseQuota = () => applyQuota(100_000, { isWritable: true });
+
+  beforeAll(async () => {
+    storedImage = await createTestImage(uploader);
+    await storeLargeFile('filler.mp4');
+  });
+  beforeEach(lowerQuota);
+  afterAll(raiseQuota);
+
+  test('both processes return 503 for an upload', async () => {
+    const responses = await uploadImageToEach(servers, uploader);
+
+    expect(responses).toMatchObject([SERVICE_UNAVAILABLE, SERVICE_UNAVAILABLE]);
+  });
+
+  test('the adapter rejects a video of the maximum size', async () => {
+    await expect(storeLargeFile('refused.mp4')).rejects.toThrow();
+  });
+
+  test('both processes serve stored media after a refused upload', async () => {
+    await uploadImageToEach(servers, uploader);
+
+    expect(await getFileStatus(server, storedImage.url)).toBe(200);
+    expect(await getFileStatus(otherServer, storedImage.url)).toBe(200);
+  });
+
+  test('both processes accept an upload once there is space', async () => {
+    await uploadImageToEach(servers, uploader);
+
+    await raiseQuota();
+
+    const responses = await uploadImageToEach(servers, uploader);
+    expect(responses).toMatchObject([{ status: 201 }, { status: 201 }]);
   });
 });

@@ -13,7 +13,7 @@ import { expect, test } from 'vitest';
 import { createCluster } from './support/cluster.js';
 
 const cluster = await createCluster();
-const servers = await Promise.all([cluster.startServer(), cluster.startServer()]);
+const servers = await cluster.startServerPair();
 const [server, otherServer] = servers;
 
 const getAlternatingApi = (user, index) => servers[index % servers.length].getApi(user);

@@ -1,19 +1,24 @@
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
+import { readdir } from 'node:fs/promises';
 import { get } from 'node:http';
+import { json } from 'node:stream/consumers';
 
 import { createEventFixture, createTestRsvp } from '@guzhi/server/test/eventFactories.js';
 import { createTestUser } from '@guzhi/server/test/factories.js';
+import { drawImage, getFileStatus } from '@guzhi/server/test/mediaFactories.js';
 import { connectTestSocket, waitForSocketEvent } from '@guzhi/server/test/sockets.js';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 
 import { createCluster } from './support/cluster.js';
+import { enqueueTestMail, MULTIPART_SUFFIX, startUpload } from './support/scenarios.js';
 
 const cluster = await createCluster({ JOB_CONCURRENCY: '2' });
 let server;
+let otherServer;
 
 beforeEach(async () => {
-  server = await cluster.startServer();
+  [server, otherServer] = await cluster.startServerPair();
 });
 
 afterEach(cluster.killProcesses);
@@ -37,13 +42,32 @@ test('finishes a request in flight', async () => {
 
 test('publishes the socket events of a request in flight', async () => {
   const { event, host, viewer } = await createEventFixture(server);
-  const socket = await connectTestSocket(await cluster.startServer(), host.token);
+  const socket = await connectTestSocket(otherServer, host.token);
   await socket.emitWithAck('event:subscribe', { eventId: event.id });
   const payload = waitForSocketEvent(socket, 'rsvp:changed');
 
   await terminateDuringRsvp(viewer, event);
 
   expect(await payload).toMatchObject({ eventId: event.id, going: 1 });
+});
+
+test('finishes an upload whose body is still arriving, and the other process serves it', async () => {
+  const bytes = await drawImage().jpeg().toBuffer();
+  const request = await startUpload(server, await createTestUser(server), bytes);
+  await expect.poll(() => readdir(cluster.env.TMPDIR)).toHaveLength(1);
+  server.waitForLogEntry('shutting down').then(() => request.end(MULTIPART_SUFFIX));
+
+  const [[response]] = await Promise.all([once(request, 'response'), server.kill('SIGTERM')]);
+
+  expect(await getFileStatus(otherServer, (await json(response)).url)).toBe(200);
+});
+
+test('leaves the other process serving requests and running jobs', async () => {
+  await server.kill('SIGTERM');
+
+  const recipient = await enqueueTestMail(otherServer);
+
+  await expect.poll(() => cluster.listMails(recipient)).toHaveLength(1);
 });
 
 test('exits while clients keep sending requests on keep-alive connections', async () => {

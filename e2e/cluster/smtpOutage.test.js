@@ -3,9 +3,11 @@ import { afterEach, expect, test } from 'vitest';
 import { createCluster } from './support/cluster.js';
 import { enqueueTestMail } from './support/scenarios.js';
 
+const MAIL_UNAVAILABLE = { status: 503, body: { error: { code: 'mail_unavailable' } } };
+
 const cluster = await createCluster({ JOB_CONCURRENCY: '2' });
 const { smtpProxy } = cluster;
-const [server, otherServer] = await Promise.all([cluster.startServer(), cluster.startServer()]);
+const [server, otherServer] = await cluster.startServerPair();
 
 afterEach(smtpProxy.restore);
 
@@ -14,14 +16,19 @@ const requestSignInCode = ({ getApi }, email) => getApi().post('/auth/code', { e
 test.each([
   ['drops', smtpProxy.dropConnections],
   ['hangs', smtpProxy.hangConnections],
-])('returns 503 for a sign-in code when the SMTP connection %s', async (faultName, startOutage) => {
-  startOutage();
+])(
+  'returns 503 for a sign-in code on both processes when SMTP %s',
+  async (faultName, startOutage) => {
+    startOutage();
 
-  expect(await requestSignInCode(server, `${faultName}@example.com`)).toMatchObject({
-    status: 503,
-    body: { error: { code: 'mail_unavailable' } },
-  });
-});
+    const responses = await Promise.all([
+      requestSignInCode(server, `first-${faultName}@example.com`),
+      requestSignInCode(otherServer, `second-${faultName}@example.com`),
+    ]);
+
+    expect(responses).toMatchObject([MAIL_UNAVAILABLE, MAIL_UNAVAILABLE]);
+  },
+);
 
 test('sends a sign-in code on the first retry after an outage', async () => {
   const email = 'retry@example.com';

@@ -1,9 +1,10 @@
 import { createEventFixture } from '@guzhi/server/test/eventFactories.js';
+import { createTestUser } from '@guzhi/server/test/factories.js';
 import { connectTestSocket, waitForSocketEvent } from '@guzhi/server/test/sockets.js';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 
 import { createCluster } from './support/cluster.js';
-import { enqueueTestMail } from './support/scenarios.js';
+import { enqueueTestMail, enqueueTestTranscoding } from './support/scenarios.js';
 
 const cluster = await createCluster({ DATABASE_TIMEOUT_MS: '' });
 const { databaseProxy, smtpProxy } = cluster;
@@ -25,6 +26,12 @@ const startPausedJob = async () => {
 
 const expectOneMail = (recipient) =>
   expect.poll(() => cluster.listMails(recipient)).toHaveLength(1);
+
+test('transcodes a video for a server that runs no jobs', async () => {
+  const { originalUrl, getVideoUrl } = await enqueueTestTranscoding(await createTestUser(server));
+
+  await expect.poll(getVideoUrl).not.toBe(originalUrl);
+});
 
 test("delivers a job's socket event to a client of a server process", async () => {
   const { event, attendees } = await createEventFixture(server, { attendeeCount: 1 });

@@ -57,6 +57,8 @@ export const createCluster = async (envOverrides) => {
     return { ...context, ...child, baseUrl, getApi };
   };
 
+  const startServerPair = (options) => Promise.all([startServer(options), startServer(options)]);
+
   const startWorker = async () => {
     const child = spawnChild('worker', { env: { JOB_CONCURRENCY: '2', PORT: '' } });
     await child.waitForLogEntry('worker started');
@@ -86,6 +88,7 @@ export const createCluster = async (envOverrides) => {
     databaseProxy,
     smtpProxy,
     startServer,
+    startServerPair,
     startWorker,
     killProcesses,
     listMails: (user) => smtpCatcher.mails.filter((mail) => mail.to === user.email),

@@ -3,11 +3,18 @@ import { request as createRequest } from 'node:http';
 import { requireSuccess } from '@guzhi/dev/apiClient.js';
 import { createEventFixture } from '@guzhi/server/test/eventFactories.js';
 import { createTestPost } from '@guzhi/server/test/factories.js';
+import { drawImage, uploadFile } from '@guzhi/server/test/mediaFactories.js';
 import { createTestVideo } from '@guzhi/server/test/videoFactories.js';
 
 export const SERVICE_UNAVAILABLE = {
   status: 503,
   body: { error: { code: 'service_unavailable' } },
+};
+
+/** Resolves to the response of each of `servers`. */
+export const uploadImageToEach = async (servers, user) => {
+  const bytes = await drawImage().jpeg().toBuffer();
+  return Promise.all(servers.map(({ getApi }) => uploadFile({ api: getApi(user) }, bytes)));
 };
 
 /** Cancels an event, which enqueues one mail. Resolves to its recipient. */
@@ -31,3 +38,14 @@ export const openRequest = (server, user, path, headers) =>
     method: 'POST',
     headers: { authorization: `Bearer ${user.token}`, ...headers },
   }).on('error', () => {});
+
+export const MULTIPART_SUFFIX = '\r\n--boundary--\r\n';
+
+/** Sends `bytes` as the start of a file. The upload stalls until it ends with `MULTIPART_SUFFIX`. */
+export const startUpload = async (server, user, bytes) => {
+  const headers = { 'content-type': 'multipart/form-data; boundary=boundary' };
+  const request = openRequest(server, user, '/media', headers);
+  request.write('--boundary\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n');
+  await new Promise((resolve) => request.write(bytes, resolve));
+  return request;
+};

@@ -1,9 +1,10 @@
-import { spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { randomInt, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { promisify } from 'node:util';
 
 import { findFreePort } from '@guzhi/dev/server/network.js';
 import { createS3Storage } from '@guzhi/server/src/adapters/s3Storage.js';
@@ -38,7 +39,18 @@ const probeStorage = async (settings) => {
   await storage.writeFile('second-probe.js', import.meta.filename);
 };
 
-/** Runs SeaweedFS on loopback until the end of the test file. Resolves to its S3 settings. */
+const runAdminCommands = async (portArguments, commands) => {
+  const ports = `${portArguments.get('-master.port')}.${portArguments.get('-master.port.grpc')}`;
+  const result = promisify(execFile)('weed', [
+    '-logtostderr',
+    'shell',
+    `-master=127.0.0.1:${ports}`,
+  ]);
+  result.child.stdin.end(`${commands.join('\n')}\n`);
+  await result;
+};
+
+/** Runs SeaweedFS on loopback until the end of the test file. */
 export const startSeaweedfs = async () => {
   const directory = await mkdtemp(path.join(tmpdir(), 'guzhi-seaweedfs-'));
   const portArguments = await buildPortArguments();
@@ -81,8 +93,15 @@ export const startSeaweedfs = async () => {
     }
   });
 
+  // SeaweedFS compares a bucket's size with its quota only when it is told to.
+  const setQuota = (megabytes) =>
+    runAdminCommands(portArguments, [
+      `s3.bucket.quota -name=${settings.bucket} -op=set -sizeMB=${megabytes}`,
+      's3.bucket.quota.enforce -apply',
+    ]);
+
   await vi.waitFor(() => probeStorage(settings), { timeout: 120_000, interval: 250 });
-  return settings;
+  return { settings, setQuota };
 };
 
 export const buildS3Env = ({ endpoint, bucket, accessKeyId, secretAccessKey }) => ({
