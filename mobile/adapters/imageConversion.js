@@ -3,10 +3,16 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
 const UPLOADABLE_MIME_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 const MAX_UNCONVERTED_BYTES = 1024 * 1024;
-const JPEG_QUALITY = 0.85;
+const QUALITY = 0.85;
 
-// A limit on the long side would make a 1080 × 12000 screenshot unreadable.
+const PHOTO_MIME_TYPES = ['image/jpeg', 'image/heic', 'image/heif'];
+const JPEG = { format: SaveFormat.JPEG, mimeType: 'image/jpeg' };
+const WEBP = { format: SaveFormat.WEBP, mimeType: 'image/webp' };
+
+// A low limit on the long side would make a 1080 × 12000 screenshot unreadable.
 const MAX_SHORT_SIDE = 1600;
+// WebP cannot encode a side over 16,383 pixels.
+const MAX_LONG_SIDE = 16_000;
 
 export const needsConversion = ({ mimeType, byteCount }) => {
   // Conversion would keep only the first frame of an animation.
@@ -14,18 +20,21 @@ export const needsConversion = ({ mimeType, byteCount }) => {
   return !UPLOADABLE_MIME_TYPES.includes(mimeType) || byteCount > MAX_UNCONVERTED_BYTES;
 };
 
-export const convertToJpeg = async ({ uri, width, height }) => {
+export const convertImage = async ({ uri, mimeType, width, height }) => {
+  // Android's JPEG encoder makes transparent pixels black. WebP keeps them for the server to flatten.
+  const encoding = PHOTO_MIME_TYPES.includes(mimeType) ? JPEG : WEBP;
+  const scale = Math.min(
+    MAX_SHORT_SIDE / Math.min(width, height),
+    MAX_LONG_SIDE / Math.max(width, height),
+  );
   const context = ImageManipulator.manipulate(uri);
-  const shortSide = Math.min(width, height);
-  if (shortSide > MAX_SHORT_SIDE) {
-    context.resize({ width: Math.round((width * MAX_SHORT_SIDE) / shortSide) });
-  }
+  if (scale < 1) context.resize({ width: Math.round(width * scale) });
 
   let bitmap;
   try {
     bitmap = await context.renderAsync();
-    const jpeg = await bitmap.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-    return { ...jpeg, mimeType: 'image/jpeg' };
+    const image = await bitmap.saveAsync({ format: encoding.format, compress: QUALITY });
+    return { ...image, mimeType: encoding.mimeType };
   } finally {
     // Frees the native memory before the next photo is decoded.
     bitmap?.release();

@@ -1,7 +1,7 @@
 import { File } from 'expo-file-system';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
-import { convertToJpeg, needsConversion } from './imageConversion';
+import { convertImage, needsConversion } from './imageConversion';
 
 const describeAsset = (type, { uri, mimeType, width, height, duration }) => {
   // The picker's own `fileName` and `fileSize` can be missing.
@@ -21,7 +21,7 @@ const describeAsset = (type, { uri, mimeType, width, height, duration }) => {
 
 const prepareImage = async (asset) => {
   const image = describeAsset('image', asset);
-  return needsConversion(image) ? describeAsset('image', await convertToJpeg(image)) : image;
+  return needsConversion(image) ? describeAsset('image', await convertImage(image)) : image;
 };
 
 // Both systems run the picker outside the app, so it needs no photo library permission.

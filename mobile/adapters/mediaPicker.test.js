@@ -8,11 +8,12 @@ jest.mock('expo-file-system', () => ({ File: jest.fn() }));
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', WEBP: 'webp' },
 }));
 
 const PICKED_URI = 'file:///picked';
-const CONVERTED_URI = 'file:///converted.jpeg';
+const JPEG_URI = 'file:///converted.jpeg';
+const WEBP_URI = 'file:///converted.webp';
 
 /** Like the native context, derives the height from a new width. */
 const createManipulatorContext = (sourceSize) => {
@@ -32,7 +33,8 @@ const createManipulatorContext = (sourceSize) => {
 const mockPickedAsset = ({ byteCount = 5_000_000, width = 800, height = 600, ...asset }) => {
   const files = {
     [PICKED_URI]: { name: 'picked', size: byteCount },
-    [CONVERTED_URI]: { name: 'converted.jpeg', size: 400_000 },
+    [JPEG_URI]: { name: 'converted.jpeg', size: 400_000 },
+    [WEBP_URI]: { name: 'converted.webp', size: 300_000 },
   };
   File.mockImplementation((uri) => files[uri]);
   ImageManipulator.manipulate.mockReturnValue(createManipulatorContext({ width, height }));
@@ -72,7 +74,7 @@ describe('pickImages', () => {
   test('converts a small HEIC photo to JPEG', async () => {
     expect(await pickImage({ mimeType: 'image/heic', byteCount: 90_000 })).toEqual({
       type: 'image',
-      uri: CONVERTED_URI,
+      uri: JPEG_URI,
       name: 'converted.jpeg',
       mimeType: 'image/jpeg',
       width: 800,
@@ -81,6 +83,16 @@ describe('pickImages', () => {
       durationMs: null,
     });
   });
+
+  test.each(['image/png', 'image/webp', 'image/avif'])(
+    'converts a large %s to WebP, which keeps transparency',
+    async (mimeType) => {
+      expect(await pickImage({ mimeType })).toMatchObject({
+        uri: WEBP_URI,
+        mimeType: 'image/webp',
+      });
+    },
+  );
 
   test('leaves a small PNG unconverted', async () => {
     const image = await pickImage({ mimeType: 'image/png', byteCount: 90_000 });
@@ -103,7 +115,13 @@ describe('pickImages', () => {
   test('keeps the dimensions of a 1080 × 12000 screenshot', async () => {
     const image = await pickImage({ mimeType: 'image/png', width: 1080, height: 12000 });
 
-    expect(image).toMatchObject({ uri: CONVERTED_URI, width: 1080, height: 12000 });
+    expect(image).toMatchObject({ uri: WEBP_URI, width: 1080, height: 12000 });
+  });
+
+  test('reduces a long side that WebP cannot encode', async () => {
+    const image = await pickImage({ mimeType: 'image/png', width: 1080, height: 20000 });
+
+    expect(image).toMatchObject({ width: 864, height: 16000 });
   });
 });
 
