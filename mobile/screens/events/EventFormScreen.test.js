@@ -1,8 +1,9 @@
 import { createFakeServer } from '@guzhi/dev/fakeServer/createFakeServer';
 import { buildEvent } from '@guzhi/dev/fakeServer/eventFactories';
 import { buildImage } from '@guzhi/dev/fakeServer/mediaFactories';
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
+import { navigationRef } from '../../navigation/navigationRef';
 import { waitUntilStored } from '../../test/deviceStorage';
 import { renderScreen } from '../../test/renderApp';
 import { fillField, pressButton } from '../../test/sessionSteps';
@@ -29,6 +30,18 @@ const renderSourceEventForm = async (paramName) => {
   await renderScreen('EventForm', { server, params: { [paramName]: event.id } });
   return server;
 };
+
+describe('the date dialog', () => {
+  it('closes when another screen opens', async () => {
+    await renderScreen('EventForm');
+    await pressButton(/^Starts/);
+    const dialog = screen.getByTestId('date-time-picker');
+
+    await act(async () => navigationRef.navigate('Notifications'));
+
+    expect(dialog).not.toBeOnTheScreen();
+  });
+});
 
 describe('a new event', () => {
   it('is sent with wall-clock times, the geocoded pin and a normalized capacity', async () => {

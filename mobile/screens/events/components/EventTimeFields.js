@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native';
 
 import SelectField from '../../../components/SelectField';
 import { useAdapters } from '../../../hooks/useAdapters';
+import { useCloseOnBlur } from '../../../hooks/useCloseOnBlur';
 import { useLocalizedName } from '../../../hooks/useLocalizedName';
 import { formatDateTime } from '../../../utils/dates';
 import { shiftEndLocal, suggestStartLocal } from '../eventTimes';
@@ -26,12 +27,15 @@ const EventTimeFields = ({ form: { control, setValue }, city }) => {
     setOpenFieldName(fieldName);
   };
 
+  const closePicker = () => setOpenFieldName(null);
+  useCloseOnBlur(closePicker, openFieldName !== null);
+
   const handleConfirm = (wallClock) => {
     setValue(openFieldName, wallClock, { shouldValidate: true });
     if (openFieldName === 'startLocal') {
       setValue('endLocal', shiftEndLocal(times, wallClock), { shouldValidate: true });
     }
-    setOpenFieldName(null);
+    closePicker();
   };
 
   return (
@@ -54,7 +58,7 @@ const EventTimeFields = ({ form: { control, setValue }, city }) => {
           value={times[openFieldName] || suggestStartLocal()}
           minimumValue={(openFieldName === 'endLocal' && startLocal) || undefined}
           onConfirm={handleConfirm}
-          onCancel={() => setOpenFieldName(null)}
+          onCancel={closePicker}
         />
       )}
     </>
