@@ -40,9 +40,10 @@ export const articleTextSchema = z.object({
   bodyEn: bodySchema,
 });
 
+const REQUIRED_FIELDS = [...ARTICLE_TEXT_FIELDS, 'coverId'];
+
 /** The names of the empty fields that a published article must have. */
-export const findMissingFields = (article) =>
-  [...ARTICLE_TEXT_FIELDS, 'coverId'].filter((name) => !article[name]);
+export const findMissingFields = (article) => REQUIRED_FIELDS.filter((name) => !article[name]);
 
 /** A null `cityId` means all cities. */
 export const createArticleSchema = articleTextSchema
@@ -92,6 +93,10 @@ export const articleSchema = z
 
 export const previewResultSchema = z.object({ linkPreviews: articleSchema.shape.linkPreviews });
 
-export const deskPageSchema = createPageSchema(articleCardSchema).extend({
+const deskCardSchema = z
+  .object({ ...cardShape, missingFields: z.array(z.enum(REQUIRED_FIELDS)) })
+  .meta({ id: 'DeskCard' });
+
+export const deskPageSchema = createPageSchema(deskCardSchema).extend({
   counts: z.record(statusSchema, z.int()),
 });

@@ -5,6 +5,7 @@ import {
   createArticleSchema,
   deskPageSchema,
   deskQuerySchema,
+  findMissingFields,
   previewRequestSchema,
   previewResultSchema,
   updateArticleSchema,
@@ -17,6 +18,11 @@ import { createPage, findRecord, removeRecord } from '../records.js';
 
 const filterByStatus = (records, status) =>
   records.articles.filter((article) => article.status === status);
+
+const formatDeskCard = (article) => ({
+  ...article,
+  missingFields: findMissingFields({ ...article, coverId: article.cover?.id }),
+});
 
 const applyChanges = (records, article, { coverId, ...changes }) => {
   const cover = [article.cover, ...records.media].find((media) => media?.id === coverId) ?? null;
@@ -74,7 +80,7 @@ export default [
     query: deskQuerySchema,
     response: deskPageSchema,
     handle: ({ query, records }) => ({
-      ...createPage(filterByStatus(records, query.status), query),
+      ...createPage(filterByStatus(records, query.status).map(formatDeskCard), query),
       counts: {
         draft: filterByStatus(records, 'draft').length,
         published: filterByStatus(records, 'published').length,

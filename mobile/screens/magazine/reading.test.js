@@ -49,6 +49,19 @@ describe('Magazine', () => {
     expect(await screen.findByText('Winter guide')).toBeOnTheScreen();
     expect(screen.queryByText('Unfinished')).toBeNull();
   });
+
+  test.each([
+    ['https://example.com/guide', 'Ready to publish'],
+    ['', 'Needs English'],
+  ])('labels a draft with bodyEn %j as %j on the desk', async (bodyEn, expectedLabel) => {
+    const articles = [buildDraft({ bodyEn, excerptEn: '' })];
+
+    await renderScreen('EditorDashboard', {
+      server: createFakeServer({ user: { role: 'editor' }, records: { articles } }),
+    });
+
+    expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
+  });
 });
 
 describe('Article', () => {

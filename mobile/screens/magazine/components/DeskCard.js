@@ -15,12 +15,17 @@ import { useAudienceName } from '../hooks/useAudienceName';
 
 const COVER_SIZE = 72;
 
-const listMissingParts = ({ titleZh, excerptZh, titleEn, excerptEn, cover }) =>
-  [
-    !(titleZh && excerptZh) && 'chinese',
-    !(titleEn && excerptEn) && 'english',
-    !cover && 'cover',
-  ].filter(Boolean);
+const PARTS_BY_FIELD = {
+  titleZh: 'chinese',
+  bodyZh: 'chinese',
+  titleEn: 'english',
+  bodyEn: 'english',
+  coverId: 'cover',
+};
+
+const listMissingParts = ({ missingFields }) => [
+  ...new Set(missingFields.map((name) => PARTS_BY_FIELD[name])),
+];
 
 const DeskCard = ({ article }) => {
   const { t } = useTranslation();

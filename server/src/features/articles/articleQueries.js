@@ -60,9 +60,10 @@ export const selectDeskPage = definePageQuery({
   name: 'editor_desk',
   sortColumns: { updatedAt: articles.updatedAt, id: articles.id },
   buildQuery: (db, cursorFilter) =>
-    selectArticleCards(db).where(
-      and(eq(articles.status, sql.placeholder('status')), cursorFilter, isArticleVisible),
-    ),
+    selectArticleCards(db, {
+      hasBodyZh: sql`${articles.bodyZh} <> ''`,
+      hasBodyEn: sql`${articles.bodyEn} <> ''`,
+    }).where(and(eq(articles.status, sql.placeholder('status')), cursorFilter, isArticleVisible)),
 });
 
 export const selectStatusCounts = (db) =>

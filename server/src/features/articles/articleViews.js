@@ -1,3 +1,4 @@
+import { findMissingFields } from '@guzhi/contract/articles';
 import { findNodes, parseMarkdown } from '@guzhi/contract/markdown';
 
 import { mapPage } from '../../db/pagination.js';
@@ -24,6 +25,12 @@ export const listArticles = async ({ db, config }, viewer, query) => {
   return mapPage(page, (row) => formatArticleCard(config, row));
 };
 
+// An excerpt cannot stand for its body: one of only links, headings or images has none.
+const formatDeskCard = (config, { hasBodyZh, hasBodyEn, ...row }) => ({
+  ...formatArticleCard(config, row),
+  missingFields: findMissingFields({ ...row, bodyZh: hasBodyZh, bodyEn: hasBodyEn }),
+});
+
 export const listDeskArticles = async ({ db, config }, viewer, query) => {
   const [page, countRows] = await Promise.all([
     selectDeskPage(db, { ...query, viewerId: viewer.id }),
@@ -31,7 +38,7 @@ export const listDeskArticles = async ({ db, config }, viewer, query) => {
   ]);
   const counts = Object.fromEntries(countRows.map((row) => [row.status, row.articleCount]));
   return {
-    ...mapPage(page, (row) => formatArticleCard(config, row)),
+    ...mapPage(page, (row) => formatDeskCard(config, row)),
     counts: { draft: 0, published: 0, ...counts },
   };
 };

@@ -95,6 +95,17 @@ describe('GET /editor/articles', () => {
       counts: { draft: 2, published: 1 },
     });
   });
+
+  it.each(['https://example.com/guide', '## Heading'])(
+    'does not list the body %j in missingFields',
+    async (bodyEn) => {
+      await editor.api.post('/articles', { titleEn: 'Title', bodyEn });
+
+      const { body } = await editor.api.get('/editor/articles?status=draft');
+
+      expect(body.items[0].missingFields).toEqual(['titleZh', 'bodyZh', 'coverId']);
+    },
+  );
 });
 
 describe('an article in other features', () => {
