@@ -84,6 +84,40 @@ test('saves both texts after an edit conflict', async ({
     .toBe('清晨去，人最少。\n\n傍晚去，正好看日落。');
 });
 
+test('recovers offline edits of a deleted draft', async ({
+  page,
+  context,
+  t,
+  language,
+  openApp,
+  captureScreen,
+}) => {
+  const editor = await createUser({ role: 'editor' });
+  const draft = await requireSuccess(
+    editor.api.post('/articles', { titleZh: `赏枫路线 ${language}` }),
+  );
+  const editedTitle = `十月去哪里看红叶 ${language}`;
+  await openApp(editor);
+  await openDesk(page, t);
+  await page.getByRole('button', { name: draft.titleZh }).click();
+  await openTab(page, '中文');
+  await context.setOffline(true);
+  await fillField(page, t, 'titleZh', editedTitle);
+  await pressButton(page, t('common.back'));
+
+  await requireSuccess(editor.api.delete(`/articles/${draft.id}`));
+  await context.setOffline(false);
+  await page.reload();
+  await openDesk(page, t);
+  await expect(page.getByText(t('magazine.desk.deviceDrafts'))).toBeVisible();
+  await captureScreen('editor-desk-device-drafts');
+  await page.getByRole('button', { name: editedTitle }).click();
+  await expect(page.getByText(t('magazine.editor.recreated'))).toBeVisible();
+
+  const { items } = await requireSuccess(editor.api.get('/editor/articles?status=draft'));
+  expect(items.map((item) => item.titleZh)).toContain(editedTitle);
+});
+
 test(
   'writes, previews and publishes an article',
   { tag: '@english-only' },

@@ -3,6 +3,16 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 const KEY_PREFIX = 'guzhi.draft.';
 const FORMAT_VERSION = 1;
 
+const changeListeners = new Set();
+
+/** Calls `listener` after each write or deletion of a draft. Returns the unsubscribe function. */
+export const subscribeToDrafts = (listener) => {
+  changeListeners.add(listener);
+  return () => changeListeners.delete(listener);
+};
+
+const notifyListeners = () => changeListeners.forEach((listener) => listener());
+
 const buildStorageKey = (userId, kind) => `${KEY_PREFIX}${userId}.${kind}`;
 
 const parseDraft = (json) => {
@@ -13,8 +23,8 @@ const parseDraft = (json) => {
 export const readDraft = async (userId, kind) =>
   parseDraft(await AsyncStorage.getItem(buildStorageKey(userId, kind)));
 
-export const writeDraft = (userId, kind, { payload, idempotencyKey }) =>
-  AsyncStorage.setItem(
+export const writeDraft = async (userId, kind, { payload, idempotencyKey }) => {
+  await AsyncStorage.setItem(
     buildStorageKey(userId, kind),
     JSON.stringify({
       version: FORMAT_VERSION,
@@ -24,8 +34,13 @@ export const writeDraft = (userId, kind, { payload, idempotencyKey }) =>
       savedAt: new Date().toISOString(),
     }),
   );
+  notifyListeners();
+};
 
-export const deleteDraft = (userId, kind) => AsyncStorage.removeItem(buildStorageKey(userId, kind));
+export const deleteDraft = async (userId, kind) => {
+  await AsyncStorage.removeItem(buildStorageKey(userId, kind));
+  notifyListeners();
+};
 
 const listStorageKeys = async (prefix) =>
   (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
@@ -35,8 +50,14 @@ export const deleteUserDrafts = async (userId) => {
   await Promise.all(keys.map((key) => AsyncStorage.removeItem(key)));
 };
 
-/** Returns the payload of every draft on the device, whichever account owns it. */
-export const readAllDraftValues = async () => {
-  const entries = await AsyncStorage.multiGet(await listStorageKeys(KEY_PREFIX));
+const readPayloads = async (keyPrefix) => {
+  const entries = await AsyncStorage.multiGet(await listStorageKeys(keyPrefix));
   return entries.map(([, json]) => parseDraft(json)?.payload).filter(Boolean);
 };
+
+/** Returns the payload of each draft of `userId` whose kind starts with `kindPrefix`. */
+export const readUserDraftValues = (userId, kindPrefix) =>
+  readPayloads(buildStorageKey(userId, kindPrefix));
+
+/** Returns the payload of every draft on the device, whichever account owns it. */
+export const readAllDraftValues = () => readPayloads(KEY_PREFIX);

@@ -7,6 +7,7 @@ import PagedList from '../../components/PagedList';
 import Screen from '../../components/Screen';
 import DeskCard from './components/DeskCard';
 import DeskCounters from './components/DeskCounters';
+import DeviceDrafts from './components/DeviceDrafts';
 import { useDeskArticles } from './hooks/useArticles';
 
 const renderArticle = ({ item }) => <DeskCard article={item} />;
@@ -24,11 +25,14 @@ const EditorDashboardScreen = ({ navigation }) => {
         renderItem={renderArticle}
         hasFloatingButton
         header={
-          <DeskCounters
-            counts={query.firstPage?.counts}
-            selectedStatus={status}
-            onSelect={setStatus}
-          />
+          <>
+            <DeskCounters
+              counts={query.firstPage?.counts}
+              selectedStatus={status}
+              onSelect={setStatus}
+            />
+            <DeviceDrafts />
+          </>
         }
         emptyState={
           <EmptyState

@@ -5,7 +5,8 @@ import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-nat
 import { AxiosError } from 'axios';
 
 import i18n from '../../locales/i18n';
-import { waitUntilStored } from '../../test/deviceStorage';
+import { navigationRef } from '../../navigation/navigationRef';
+import { readDeviceStorage, waitUntilStored } from '../../test/deviceStorage';
 import { renderScreen } from '../../test/renderApp';
 import { fillField, pressButton } from '../../test/sessionSteps';
 
@@ -182,6 +183,72 @@ describe('a draft that another editor deleted', () => {
     await fillField('English text', 'Second text');
 
     await waitFor(() => expect(server.records.articles).toMatchObject([{ bodyEn: 'Second text' }]));
+  });
+});
+
+describe('offline edits in a closed editor', () => {
+  const editOfflineAndClose = async (article) => {
+    const server = createFakeServer({ user: { role: 'editor' }, records: { articles: [article] } });
+    const result = await renderScreen('EditorDashboard', { server });
+    await act(async () => navigationRef.navigate('ArticleEditor', { id: article.id }));
+    await screen.findByLabelText('English title');
+    act(() => result.adapters.network.setOnline(false));
+    await fillField('English title', 'Offline title');
+    await pressButton('Back');
+    await waitUntilStored('Offline title');
+    return result;
+  };
+
+  const reopenAfterDeletion = async (article) => {
+    const { server, unmount } = await editOfflineAndClose(article);
+    unmount();
+    server.records.articles.pop();
+    await renderScreen('EditorDashboard', { server });
+    await pressButton(/Offline title/);
+    return server;
+  };
+
+  test('are listed on the desk', async () => {
+    await editOfflineAndClose(buildDraft());
+
+    expect(await screen.findByRole('button', { name: /Offline title/ })).toBeOnTheScreen();
+  });
+
+  test('become a new draft after another editor deletes the draft', async () => {
+    const server = await reopenAfterDeletion(buildDraft());
+
+    await screen.findByText(i18n.t('magazine.editor.recreated'));
+
+    expect(server.records.articles).toMatchObject([{ titleEn: 'Offline title', status: 'draft' }]);
+  });
+
+  test('become a new draft after another editor deletes the published article', async () => {
+    const server = await reopenAfterDeletion(buildArticle());
+
+    await pressButton('Publish changes');
+
+    await screen.findByText(i18n.t('magazine.editor.recreated'));
+    expect(server.records.articles).toMatchObject([{ titleEn: 'Offline title', status: 'draft' }]);
+  });
+
+  test('stay on the device when creating the new draft fails', async () => {
+    const server = await reopenAfterDeletion(buildDraft());
+    server.failNext('POST /articles', 'timeout');
+
+    await screen.findByText(i18n.t('errors.codes.timeout'));
+
+    expect(await readDeviceStorage()).toContain('Offline title');
+  });
+
+  test('leave the list once the server has them', async () => {
+    await reopenAfterDeletion(buildDraft());
+
+    await pressButton('Back');
+
+    await screen.findByText(i18n.t('magazine.editor.recreated'));
+    await waitFor(() =>
+      expect(screen.queryByText('Changes only on this phone')).not.toBeOnTheScreen(),
+    );
   });
 });
 

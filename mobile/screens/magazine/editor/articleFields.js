@@ -7,7 +7,9 @@ export const FIELDS_BY_LANGUAGE = {
   en: { title: 'titleEn', body: 'bodyEn' },
 };
 
-export const getDraftKind = (articleId) => `article:${articleId ?? 'new'}`;
+export const DRAFT_KIND_PREFIX = 'article:';
+
+export const getDraftKind = (articleId) => `${DRAFT_KIND_PREFIX}${articleId ?? 'new'}`;
 
 /** The article before its first save, which gives it an `id`. */
 export const createBlankArticle = (city) => ({

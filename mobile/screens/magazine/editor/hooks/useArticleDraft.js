@@ -14,12 +14,13 @@ export const useArticleDraft = (article, { form, draftState, getValues }) => {
   const rebaseDraft = (serverArticle) => {
     const kind = getDraftKind(serverArticle.id);
     const values = getValues();
+    const isCoverChanged = findChangedFields(article, values).includes('cover');
+    const cover = isCoverChanged ? values.cover : serverArticle.cover;
     draft.clear();
-    if (findChangedFields(serverArticle, values).length === 0) {
+    if (findChangedFields(serverArticle, { ...values, cover }).length === 0) {
       return deleteDraft(userId, kind).catch(crashReporter.recordError);
     }
 
-    const isCoverChanged = findChangedFields(article, values).includes('cover');
     const payload = {
       article: serverArticle,
       fields: form.getValues(),
