@@ -1,3 +1,4 @@
+import { buildAppLink } from '@guzhi/contract/links';
 import { requireSuccess } from '@guzhi/dev/apiClient.js';
 
 import { createUser, getApiUrl } from '../support/backend.js';
@@ -49,6 +50,23 @@ test('shows a tab that loads, then fails', async ({ page, t, openApp, captureScr
 
   await expect(getButton(page, t('common.retry'))).toBeVisible();
   await captureScreen('tab-error');
+});
+
+test('shows a linked post that loads', async ({ page, openApp, captureScreen }) => {
+  const [author, viewer] = await Promise.all([createUser(), createUser()]);
+  const post = await requireSuccess(
+    author.api.post('/posts', { cityId: author.cityId, body: '出一张书桌' }),
+  );
+  const body = buildAppLink({ type: 'post', id: post.id });
+  await requireSuccess(viewer.api.post('/posts', { cityId: viewer.cityId, title: '帮转', body }));
+  await deferRequests(page, `/posts/${post.id}`);
+  await openApp(viewer);
+
+  await getButtonContaining(page, '帮转').click();
+  await getButtonContaining(page, post.body).click();
+
+  await expect(page.getByTestId('post-detail-skeleton')).toBeVisible();
+  await captureScreen('post-loading', { isLoading: true });
 });
 
 test('shows an uncached tab offline', async ({ page, context, t, openApp, captureScreen }) => {

@@ -6,6 +6,7 @@ import Screen from '../../components/Screen';
 import { useDraft } from '../../hooks/useDraft';
 import PostActions from './components/PostActions';
 import PostContent from './components/PostContent';
+import PostDetailSkeleton from './components/PostDetailSkeleton';
 import ReplyComposer from './components/ReplyComposer';
 import ReplyList from './components/ReplyList';
 import { usePost } from './hooks/usePost';
@@ -35,7 +36,7 @@ const PostDetailScreen = ({ route }) => {
         )
       }
     >
-      <QueryView query={postQuery}>
+      <QueryView query={postQuery} skeleton={<PostDetailSkeleton />}>
         {(post) => (
           <ReplyList
             post={post}

@@ -9,6 +9,7 @@ import { TextInput } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { navigationRef } from '../../navigation/navigationRef';
+import { createPendingTransport } from '../../test/createPendingTransport';
 import { renderScreen } from '../../test/renderApp';
 import { fillField, pressButton } from '../../test/sessionSteps';
 
@@ -34,6 +35,20 @@ const sendReply = async (body) => {
   await fillField('Your reply', body);
   await pressButton('Send');
 };
+
+describe('Post Detail', () => {
+  test('shows its own skeleton while it loads', async () => {
+    const post = buildPost();
+    const server = createFakeServer({ records: { posts: [post] } });
+    // Home would cache the post's card, which replaces the skeleton.
+    server.failNext('GET /cities/:id/home', 'timeout');
+    const transport = createPendingTransport(server, `/posts/${post.id}`);
+
+    await renderScreen('PostDetail', { server, adapters: { transport }, params: { id: post.id } });
+
+    expect(await screen.findByTestId('post-detail-skeleton')).toBeOnTheScreen();
+  });
+});
 
 describe('Post Detail links', () => {
   const target = { type: 'post', id: buildPost().id };

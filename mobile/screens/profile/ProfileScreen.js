@@ -10,6 +10,7 @@ import OwnProfileRows from './components/OwnProfileRows';
 import ProfileActivity from './components/ProfileActivity';
 import ProfileContact from './components/ProfileContact';
 import ProfileHeader from './components/ProfileHeader';
+import ProfileSkeleton from './components/ProfileSkeleton';
 import { useProfile } from './hooks/useProfile';
 
 const ProfileScreen = ({ navigation, route }) => {
@@ -32,7 +33,7 @@ const ProfileScreen = ({ navigation, route }) => {
 
   return (
     <Screen title={t(isOwn ? 'profile.ownTitle' : 'profile.title')} headerRight={headerRight}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<ProfileSkeleton />}>
         {(profile) => (
           <ProfileActivity userId={id} isOwn={isOwn}>
             <ProfileHeader profile={profile} />

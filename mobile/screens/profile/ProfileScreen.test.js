@@ -4,6 +4,7 @@ import { buildMember } from '@guzhi/dev/fakeServer/peopleFactories';
 import { buildPlace, buildReview } from '@guzhi/dev/fakeServer/placeFactories';
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
+import { createPendingTransport } from '../../test/createPendingTransport';
 import { renderScreen } from '../../test/renderApp';
 import { fillField, pressButton } from '../../test/sessionSteps';
 
@@ -27,6 +28,15 @@ describe('Profile', () => {
     await fireEventAsync.press(await screen.findByRole('link', { name: /Listed Member/ }));
 
     expect(await screen.findByText('York University')).toBeOnTheScreen();
+  });
+
+  it('shows its own skeleton while it loads', async () => {
+    const server = createFakeServer();
+    const transport = createPendingTransport(server, `/users/${MEMBER.id}`);
+
+    await renderScreen('Profile', { server, adapters: { transport }, params: { id: MEMBER.id } });
+
+    expect(await screen.findByTestId('profile-skeleton')).toBeOnTheScreen();
   });
 
   it("lists the member's posts", async () => {

@@ -9,6 +9,8 @@ import { useLocalizedName } from '../../../hooks/useLocalizedName';
 import { formatDate } from '../../../utils/dates';
 import InterestBadges from '../../people/components/InterestBadges';
 
+export const AVATAR_SIZE = 84;
+
 /** While `profile` is a placeholder, it may have only a name and an avatar. */
 const ProfileHeader = ({ profile }) => {
   const { t } = useTranslation();
@@ -23,7 +25,7 @@ const ProfileHeader = ({ profile }) => {
   return (
     <View style={styles.header}>
       <View style={styles.identity}>
-        <Avatar user={profile} size={84} />
+        <Avatar user={profile} size={AVATAR_SIZE} />
         <View style={styles.shrinkable}>
           <AppText role="heading" variant="title">
             {displayName}
