@@ -84,6 +84,7 @@ export const createTestAdapters = (overrides) => ({
   draftFiles: createDraftFiles(),
   shareSheet: { shareLink: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
   calendar: { addEvent: jest.fn(async () => {}) },
+  screenReader: { announceText: jest.fn(), moveFocus: jest.fn() },
   ...createPushAdapters(),
   MapView: TestMapView,
   DateTimePicker,

@@ -5,6 +5,7 @@ import { location } from './standIns/location.js';
 import MapView from './standIns/MapView.js';
 import { mediaPicker } from './standIns/mediaPicker.js';
 import { network } from './standIns/network.js';
+import { screenReader } from './standIns/screenReader.js';
 import { shareSheet } from './standIns/shareSheet.js';
 import { showSystemBanner } from './standIns/showSystemBanner.js';
 import { tokenStore } from './standIns/tokenStore.js';
@@ -22,6 +23,7 @@ export const previewAdapters = {
   location,
   mediaPicker,
   draftFiles,
+  screenReader,
   shareSheet,
   calendar: {
     addEvent: async ({ title, startAt }) =>

@@ -23,6 +23,7 @@ test('reports a post with a scam warning, then blocks its author', async ({
   await postCard.click();
 
   await pressButton(page, t('common.more'));
+  await expect(page.locator('[data-screen-reader-focus]')).toHaveAccessibleName(t('common.more'));
   await captureScreen('content-menu');
   await pressButton(page, t('safety.report.action'));
   await page.getByRole('radio', { name: t('safety.reasons.scam') }).click();

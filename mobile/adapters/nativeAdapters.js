@@ -10,6 +10,7 @@ import { createMapView } from './map/createMapView';
 import { mediaPicker } from './mediaPicker';
 import { createNetwork } from './network';
 import { createPushGateway } from './pushGateway';
+import { screenReader } from './screenReader';
 import { shareSheet } from './shareSheet';
 import { tokenStore } from './tokenStore';
 import { createTransport } from './transport';
@@ -26,6 +27,7 @@ export const nativeAdapters = {
   draftFiles,
   shareSheet,
   calendar,
+  screenReader,
   createPushGateway,
   MapView: createMapView(config),
   DateTimePicker,

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '../utils/errorMessages';
-import Notice from './Notice';
+import AlertNotice from './AlertNotice';
 
 /** A failed request, shown inline. Renders nothing without an `error`. */
 const ErrorNotice = ({ error, onRetry, style }) => {
@@ -9,8 +9,7 @@ const ErrorNotice = ({ error, onRetry, style }) => {
   if (!error) return null;
 
   return (
-    <Notice
-      role="alert"
+    <AlertNotice
       icon="alert-circle"
       color="danger"
       text={getErrorMessage(error, t)}

@@ -1,7 +1,10 @@
+import { useContext, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../constants/theme';
+import { ErrorFocusContext } from '../context/ErrorFocusContext';
+import { useScreenReaderAlert } from '../hooks/useScreenReaderAlert';
 import AppText from './AppText';
 
 /** The frame of a form control: label and counter above, error or hint below. */
@@ -16,6 +19,14 @@ const Field = ({
   children,
 }) => {
   const { t } = useTranslation();
+  const errorRef = useRef(null);
+  const focusRequest = useContext(ErrorFocusContext);
+  const errorLabel = error && label ? `${label}, ${error}` : error;
+  useScreenReaderAlert(errorLabel);
+
+  useEffect(() => {
+    if (errorRef.current) focusRequest?.claimFocus(errorRef.current);
+  }, [focusRequest]);
 
   return (
     <View style={[styles.field, style]}>
@@ -40,7 +51,13 @@ const Field = ({
       )}
       {children}
       {Boolean(error) && (
-        <AppText role="alert" variant="small" color="dangerText">
+        <AppText
+          ref={errorRef}
+          role="alert"
+          aria-label={errorLabel}
+          variant="small"
+          color="dangerText"
+        >
           {error}
         </AppText>
       )}

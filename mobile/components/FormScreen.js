@@ -4,6 +4,8 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '../constants/theme';
+import { createFocusRequest, ErrorFocusContext } from '../context/ErrorFocusContext';
+import { useAdapters } from '../hooks/useAdapters';
 import Button from './Button';
 import ErrorNotice from './ErrorNotice';
 import FooterBar from './FooterBar';
@@ -23,8 +25,15 @@ const FormScreen = ({
   children,
   ...screenProps
 }) => {
+  const { screenReader } = useAdapters();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [focusRequest, setFocusRequest] = useState(null);
+
+  const submitForm = async () => {
+    await onSubmit();
+    setFocusRequest(createFocusRequest(screenReader));
+  };
 
   return (
     <Screen avoidsKeyboard={false} {...screenProps}>
@@ -33,7 +42,7 @@ const FormScreen = ({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        {children}
+        <ErrorFocusContext value={focusRequest}>{children}</ErrorFocusContext>
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
         <FooterBar onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
@@ -41,7 +50,7 @@ const FormScreen = ({
           {footerContent}
           <Button
             label={submitLabel}
-            onPress={onSubmit}
+            onPress={submitForm}
             isLoading={isSubmitting}
             requiresWrite={requiresWrite}
           />

@@ -1,9 +1,12 @@
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useRef } from 'react';
+import { useContext, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, spacing } from '../constants/theme';
+import { SheetContext } from '../context/SheetContext';
+import { useAdapters } from '../hooks/useAdapters';
 import { useCloseOnBlur } from '../hooks/useCloseOnBlur';
 import AppText from './AppText';
 import SheetBackdrop from './SheetBackdrop';
@@ -14,10 +17,16 @@ const renderHandle = () => <View style={styles.handle} />;
 
 /** A controlled bottom sheet that is as tall as its content. */
 const Sheet = ({ isOpen, onClose, title, children }) => {
+  const { t } = useTranslation();
+  const { screenReader } = useAdapters();
+  const registerOpenSheet = useContext(SheetContext);
   const insets = useSafeAreaInsets();
   const modalRef = useRef(null);
+  const headingRef = useRef(null);
   const isPresentedRef = useRef(false);
   useCloseOnBlur(onClose, isOpen);
+
+  useEffect(() => (isOpen ? registerOpenSheet() : undefined), [isOpen, registerOpenSheet]);
 
   useEffect(() => {
     // Dismiss only a presented sheet, or the library ignores the following present().
@@ -40,6 +49,11 @@ const Sheet = ({ isOpen, onClose, title, children }) => {
     return () => subscription.remove();
   }, [isOpen, onClose]);
 
+  // The sheet mounts below the screen's edge, where a screen reader cannot focus it.
+  const handleSnap = (snapIndex) => {
+    if (snapIndex === 0 && headingRef.current) screenReader.moveFocus(headingRef.current);
+  };
+
   const handleDismiss = () => {
     if (!isPresentedRef.current) return;
     isPresentedRef.current = false;
@@ -49,6 +63,7 @@ const Sheet = ({ isOpen, onClose, title, children }) => {
   return (
     <BottomSheetModal
       ref={modalRef}
+      onChange={handleSnap}
       onDismiss={handleDismiss}
       topInset={insets.top + spacing.lg}
       backdropComponent={SheetBackdrop}
@@ -70,10 +85,18 @@ const Sheet = ({ isOpen, onClose, title, children }) => {
             !isOpen && styles.closing,
           ]}
         >
-          {Boolean(title) && (
-            <AppText role="heading" variant="heading">
+          {title ? (
+            <AppText ref={headingRef} role="heading" variant="heading">
               {title}
             </AppText>
+          ) : (
+            <View
+              ref={headingRef}
+              accessible
+              role="heading"
+              aria-label={t('common.more')}
+              style={styles.invisibleHeading}
+            />
           )}
           {children}
         </View>
@@ -98,6 +121,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.control,
   },
   content: { gap: spacing.gutter, paddingHorizontal: spacing.md },
+  invisibleHeading: { position: 'absolute', top: 0, left: 0, right: 0, height: 1 },
   // A second tap during the closing animation must not repeat an action.
   closing: { pointerEvents: 'none' },
 });

@@ -1,10 +1,10 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import * as SplashScreen from 'expo-splash-screen';
 import { useState } from 'react';
 
 import { colors } from '../constants/theme';
+import SheetProvider from '../context/SheetProvider';
 import NotificationListener from '../screens/notifications/components/NotificationListener';
 import ModerationUpdates from '../screens/safety/components/ModerationUpdates';
 import SavedItemPrefetcher from '../screens/saved/components/SavedItemPrefetcher';
@@ -30,7 +30,7 @@ const RootNavigator = ({ stage, pendingLink }) => {
 
   return (
     <NavigationContainer ref={navigationRef} theme={NAVIGATION_THEME} onReady={handleReady}>
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {Object.entries(ROUTES_BY_STAGE[stage]).map(([name, component]) => (
             <Stack.Screen key={name} name={name} component={component} />
@@ -45,7 +45,7 @@ const RootNavigator = ({ stage, pendingLink }) => {
             <SavedItemPrefetcher />
           </>
         )}
-      </BottomSheetModalProvider>
+      </SheetProvider>
     </NavigationContainer>
   );
 };

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { createFakeServer } from '@guzhi/dev/fakeServer/createFakeServer';
 import { createTestAdapters } from '@guzhi/dev/jest/createTestAdapters';
 import { NavigationContainer } from '@react-navigation/native';
@@ -7,6 +6,7 @@ import { act, render, waitFor } from '@testing-library/react-native';
 
 import App from '../App';
 import AppProviders from '../context/AppProviders';
+import SheetProvider from '../context/SheetProvider';
 import { useCurrentUserQuery } from '../hooks/useCurrentUser';
 import { applyLocale, getDeviceLocale } from '../locales/i18n';
 import { navigationRef } from '../navigation/navigationRef';
@@ -49,11 +49,11 @@ const SingleScreenNavigator = ({ children }) => {
 
   return (
     <NavigationContainer ref={navigationRef}>
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Test">{() => children}</Stack.Screen>
         </Stack.Navigator>
-      </BottomSheetModalProvider>
+      </SheetProvider>
     </NavigationContainer>
   );
 };

@@ -8,9 +8,9 @@ import { spacing } from '../../constants/theme';
 import { useCloseOnBlur } from '../../hooks/useCloseOnBlur';
 import { usePositionRequest } from '../../hooks/usePositionRequest';
 import { formatCoordinates } from '../../utils/distance';
+import AlertNotice from '../AlertNotice';
 import AppText from '../AppText';
 import Button from '../Button';
-import Notice from '../Notice';
 import Screen from '../Screen';
 import LocationMap from './LocationMap';
 
@@ -38,8 +38,8 @@ const PinPicker = ({ city, address, instruction, initialPin, onConfirm, onClose 
 
   const footer = (
     <>
-      {failure && <Notice role="alert" text={t(`location.failures.${failure}`)} />}
-      {isFarFromCity && <Notice role="alert" text={t('location.farFromCity')} />}
+      {failure && <AlertNotice text={t(`location.failures.${failure}`)} />}
+      {isFarFromCity && <AlertNotice text={t('location.farFromCity')} />}
       <Button
         variant="secondary"
         icon="locate"
