@@ -1,12 +1,11 @@
-import { copyFile, mkdir, open, rm, stat } from 'node:fs/promises';
+import { copyFile, link, mkdir, open, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 
 const KEY_PATTERN = /^[\w-]{2,}\.\w+$/;
 
-// An acknowledged upload must survive a power loss, as its row does.
-const flushFile = async (filePath) => {
-  const file = await open(filePath, 'r+');
-  await file.sync().finally(() => file.close());
+const flushPath = async (fileOrDirectoryPath) => {
+  const handle = await open(fileOrDirectoryPath);
+  await handle.sync().finally(() => handle.close());
 };
 
 /** Stores files under `rootDirectory`. server/test/storageSuite.js specifies the interface. */
@@ -20,9 +19,12 @@ export const createDirectoryStorage = (rootDirectory) => {
   return {
     async writeFile(key, sourcePath) {
       const filePath = getPath(key);
-      await mkdir(path.dirname(filePath), { recursive: true });
-      await copyFile(sourcePath, filePath);
-      await flushFile(filePath);
+      const subdirectory = path.dirname(filePath);
+      await mkdir(subdirectory, { recursive: true });
+      // A hard link copies no bytes, but needs both paths on one file system that supports it.
+      await link(sourcePath, filePath).catch(() => copyFile(sourcePath, filePath));
+      // The bytes and both directory entries must survive a power loss, as the upload's row does.
+      await Promise.all([filePath, subdirectory, rootDirectory].map(flushPath));
     },
 
     async getByteCount(key) {

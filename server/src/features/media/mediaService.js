@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { rm } from 'node:fs/promises';
 import path from 'node:path';
 
 import { ApiError } from '../../http/ApiError.js';
@@ -27,7 +28,7 @@ const saveMedia = async (context, uploaderId, type, processedMedia) => {
   return formatMedia(context.config, columns);
 };
 
-/** Stores a processed copy of a local file as an unattached upload. */
+/** Stores a processed copy of a local file as an unattached upload, and deletes the file. */
 const createMediaFromFile = (context, uploaderId, inputPath) =>
   runInTemporaryDirectory(async (outputDirectory) => {
     const type = await detectMediaType(inputPath);
@@ -35,7 +36,12 @@ const createMediaFromFile = (context, uploaderId, inputPath) =>
       type === 'image'
         ? await processImage(inputPath, outputDirectory)
         : await processVideo(context.videoProcessor, inputPath, outputDirectory);
-    return saveMedia(context, uploaderId, type, processedMedia);
+    // Deleting a large file is slow, so it overlaps the wait for storage.
+    const [media] = await Promise.all([
+      saveMedia(context, uploaderId, type, processedMedia),
+      rm(inputPath),
+    ]);
+    return media;
   });
 
 /** A refused file also counts toward the rate limits, because it costs the same work. */
