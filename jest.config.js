@@ -36,7 +36,7 @@ const createProject = (displayName, platform, options) => ({
     '<rootDir>/dev/jest/mockNativeLibraries.js',
     '<rootDir>/dev/jest/removeBuiltIns.js',
   ],
-  setupFilesAfterEnv: [TEST_SETUP],
+  setupFilesAfterEnv: [TEST_SETUP, '<rootDir>/dev/jest/runTimersInAct.js'],
   ...options,
 });
 
@@ -44,6 +44,7 @@ const createAcceptanceProject = (platform) =>
   createProject(`acceptance-${platform}`, platform, {
     testMatch: ['<rootDir>/e2e/acceptance/**/*.test.js'],
     testEnvironment: `${ACCEPTANCE_SUPPORT}/NetworkEnvironment.mjs`,
+    // No runTimersInAct.js: a timer's act() would end a step's scope while responses still arrive.
     setupFilesAfterEnv: [TEST_SETUP, `${ACCEPTANCE_SUPPORT}/configureNetwork.js`],
     globalSetup: `${ACCEPTANCE_SUPPORT}/globalSetup.mjs`,
     globalTeardown: `${ACCEPTANCE_SUPPORT}/globalTeardown.mjs`,

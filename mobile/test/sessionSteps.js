@@ -1,4 +1,4 @@
-import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 export const pressButton = async (name) =>
   fireEventAsync.press(await screen.findByRole('button', { name, disabled: false }));
@@ -15,9 +15,12 @@ export const requestCode = async (email) => {
 };
 
 /** Signs in from Welcome. The fake server accepts every code. */
-export const signIn = async () => {
+export const signIn = async (code = '123456') => {
   await requestCode('member@example.com');
-  await fillField('Code', '123456');
+  const codeInput = await screen.findByLabelText('Code');
+  // Not `fillField`, whose act() scope ends before the new session has restored its cache.
+  fireEvent.changeText(codeInput, code);
+  await waitFor(() => expect(codeInput).not.toBeOnTheScreen());
 };
 
 export const fillRequiredProfile = async ({ displayName, cityName }) => {

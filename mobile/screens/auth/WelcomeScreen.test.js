@@ -1,7 +1,7 @@
 import { createFakeServer } from '@guzhi/dev/fakeServer/createFakeServer';
 import { NEW_USER_FIELDS } from '@guzhi/dev/fakeServer/factories';
 import { createTestAdapters } from '@guzhi/dev/jest/createTestAdapters';
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../test/renderApp';
 import { pressButton, requestCode, signIn, fillField } from '../../test/sessionSteps';
@@ -10,7 +10,7 @@ const EMAIL = 'member@example.com';
 
 const renderWelcome = (options) => renderApp({ isSignedIn: false, ...options });
 
-const findHomeTab = () => screen.findByRole('tab', { name: 'Home' });
+const findLoadedHome = () => screen.findByText('Be the first to post here');
 
 const createGoogleAdapters = (credential) => ({
   googleSignIn: { isAvailable: async () => true, signIn: async () => credential },
@@ -45,7 +45,7 @@ describe('language toggle', () => {
     await renderWelcome({ server, adapters: createGoogleAdapters({ idToken: 'id-token' }) });
     await selectChinese();
 
-    await pressButton('通过 Google 继续');
+    fireEvent.press(await screen.findByRole('button', { name: '通过 Google 继续' }));
 
     expect(await screen.findByText('欢迎来到故知')).toBeOnTheScreen();
   });
@@ -101,11 +101,10 @@ describe('e-mail step', () => {
 describe('code step', () => {
   test('submits a full-width code once it has six digits', async () => {
     const { server } = await renderWelcome();
-    await requestCode(EMAIL);
 
-    await fillField('Code', '１２３ ４５６');
+    await signIn('１２３ ４５６');
 
-    await findHomeTab();
+    await findLoadedHome();
     expect(server.findRequests('POST /auth/email')[0].body.code).toBe('123456');
   });
 
@@ -114,15 +113,16 @@ describe('code step', () => {
 
     await signIn();
 
-    await findHomeTab();
+    await findLoadedHome();
     expect(await adapters.tokenStore.getToken()).toBe(server.token);
   });
 
   test('shows a field error for a wrong code', async () => {
     const { server } = await renderWelcome();
     server.failNext('POST /auth/email', 'invalid_code');
+    await requestCode(EMAIL);
 
-    await signIn();
+    await fillField('Code', '123456');
 
     expect(await screen.findByText('That code is wrong or has expired.')).toBeOnTheScreen();
   });
@@ -169,9 +169,9 @@ describe('identity providers', () => {
     adapter.signIn.mockResolvedValue({ idToken: 'id-token' });
     const { server } = await renderWelcome({ adapters: { [adapterName]: adapter } });
 
-    await pressButton(buttonName);
+    fireEvent.press(await screen.findByRole('button', { name: buttonName }));
 
-    await findHomeTab();
+    await findLoadedHome();
     expect(server.findRequests(`POST /auth/${provider}`)[0].body.idToken).toBe('id-token');
   });
 

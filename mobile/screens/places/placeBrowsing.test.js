@@ -1,6 +1,6 @@
 import { createFakeServer } from '@guzhi/dev/fakeServer/createFakeServer';
 import { buildPlace, buildReview } from '@guzhi/dev/fakeServer/placeFactories';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
 import { Platform } from 'react-native';
@@ -19,7 +19,7 @@ jest.mock('expo-linking', () => ({
 // 500 m north of buildPlace's position.
 const DEVICE_POSITION = { status: 'granted', lat: 43.657, lng: -79.398 };
 
-const pressText = async (text) => fireEvent.press(await screen.findByText(text));
+const pressText = async (text) => fireEventAsync.press(await screen.findByText(text));
 const pressByLabel = async (label) => fireEvent.press(await screen.findByLabelText(label));
 
 describe('Places tab', () => {
