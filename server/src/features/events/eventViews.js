@@ -13,14 +13,30 @@ import {
 import { getEventStatus } from './eventTimes.js';
 import { selectAttendees } from './rsvpQueries.js';
 
-export const formatEvent = (config, event, now) => ({
-  ...event,
-  cityId: event.city.id,
-  hostId: event.host.id,
-  host: formatUserSummary(config, event.host),
-  cover: event.cover && formatMedia(config, event.cover),
-  coverUrl: buildMediaUrl(config, event.cover?.key),
-  status: getEventStatus(event, now),
+export const formatEventCard = (config, row, now) => ({
+  id: row.id,
+  cityId: row.city.id,
+  city: row.city,
+  hostId: row.host.id,
+  host: formatUserSummary(config, row.host),
+  title: row.title,
+  startLocal: row.startLocal,
+  endLocal: row.endLocal,
+  startAt: row.startAt,
+  endAt: row.endAt,
+  timeZone: row.timeZone,
+  venue: row.venue,
+  lat: row.lat,
+  lng: row.lng,
+  cover: row.cover && formatMedia(config, row.cover),
+  coverUrl: buildMediaUrl(config, row.cover?.key),
+  capacity: row.capacity,
+  goingCount: row.goingCount,
+  waitlistCount: row.waitlistCount,
+  rsvpState: row.rsvpState,
+  waitlistPosition: row.waitlistPosition,
+  status: getEventStatus(row, now),
+  isHidden: row.isHidden,
 });
 
 const selectEventList = (db, { going, ended, ...values }) => {
@@ -31,7 +47,7 @@ const selectEventList = (db, { going, ended, ...values }) => {
 export const listEvents = async ({ db, config, clock }, viewer, { cityId = null, ...query }) => {
   const now = clock.now();
   const page = await selectEventList(db, { ...query, cityId, now, viewerId: viewer.id });
-  return mapPage(page, (row) => formatEvent(config, row, now));
+  return mapPage(page, (row) => formatEventCard(config, row, now));
 };
 
 export const getEvent = async (context, viewer, eventId) => {
@@ -40,7 +56,11 @@ export const getEvent = async (context, viewer, eventId) => {
   if (!row) throw createNotFoundError('event', eventId);
 
   const [linkPreviews] = await getLinkPreviews(context, viewer, [row.description]);
-  return { ...formatEvent(config, row, clock.now()), linkPreviews };
+  return {
+    ...formatEventCard(config, row, clock.now()),
+    description: row.description,
+    linkPreviews,
+  };
 };
 
 export const listAttendees = async ({ db, config }, viewer, eventId, query) => {

@@ -11,9 +11,21 @@ import { MAX_REVIEW_PHOTO_COUNT, selectPlaceDetail, selectVisiblePlace } from '.
 const DUPLICATE_SEARCH = { radiusMeters: 50, limit: 500 };
 const MAX_DUPLICATE_COUNT = 3;
 
-export const formatPlaceCard = (config, { cover, ratingScore, distance, ...place }) => ({
-  ...place,
-  photos: cover ? [formatMedia(config, cover)] : [],
+export const formatPlaceCard = (config, row) => ({
+  id: row.id,
+  cityId: row.cityId,
+  nameZh: row.nameZh,
+  nameEn: row.nameEn,
+  category: row.category,
+  address: row.address,
+  lat: row.lat,
+  lng: row.lng,
+  photos: row.cover ? [formatMedia(config, row.cover)] : [],
+  serviceLanguages: row.serviceLanguages,
+  ratingAvg: row.ratingAvg,
+  ratingCount: row.ratingCount,
+  status: row.status,
+  createdAt: row.createdAt,
 });
 
 const formatMarker = ({ ratingScore, distance, createdAt, ...marker }) => marker;

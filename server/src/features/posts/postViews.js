@@ -46,15 +46,27 @@ export const getPost = async (context, viewer, postId) => {
   const [row] = await selectPostDetail(db, { postId, viewerId: viewer.id });
   if (!row) throw createNotFoundError('post', postId);
 
-  const { author, media, pinnedReplyId, ...post } = row;
-  const [linkPreviews] = await getLinkPreviews(context, viewer, [post.body]);
+  const [linkPreviews] = await getLinkPreviews(context, viewer, [row.body]);
+  const pinnedReply = row.pinnedReplyId && (await findReply(context, viewer, row.pinnedReplyId));
   return {
-    ...post,
-    authorId: author.id,
-    author: formatUserSummary(config, author),
-    media: media.map((item) => formatMedia(config, item)),
-    placeId: post.place?.id ?? null,
+    id: row.id,
+    cityId: row.cityId,
+    city: row.city,
+    authorId: row.author.id,
+    author: formatUserSummary(config, row.author),
+    title: row.title,
+    body: row.body,
     linkPreviews,
-    pinnedReply: pinnedReplyId && (await findReply(context, viewer, pinnedReplyId)),
+    media: row.media.map((item) => formatMedia(config, item)),
+    tags: row.tags,
+    placeId: row.place?.id ?? null,
+    place: row.place,
+    replyCount: row.replyCount,
+    pinnedReply,
+    isResolved: row.isResolved,
+    hasScamWarning: row.hasScamWarning,
+    status: row.status,
+    createdAt: row.createdAt,
+    editedAt: row.editedAt,
   };
 };

@@ -7,7 +7,7 @@ import { posts } from '../../db/tables/posts.js';
 import { selectArticleCards } from '../articles/articleQueries.js';
 import { formatArticleCard } from '../articles/articleViews.js';
 import { selectEventCards } from '../events/eventQueries.js';
-import { formatEvent } from '../events/eventViews.js';
+import { formatEventCard } from '../events/eventViews.js';
 import { selectPlaceCards } from '../places/placeListQueries.js';
 import { formatPlaceCard } from '../places/placeViews.js';
 import { selectPostCards } from '../posts/postQueries.js';
@@ -47,7 +47,7 @@ export const RESULT_TYPES = {
       isListed: not(events.isHidden),
       selectCards: selectEventCards,
     }),
-    formatCard: formatEvent,
+    formatCard: formatEventCard,
     titleFields: ['title'],
     maxSampleSize: MAX_SAMPLE_SIZE,
   },
