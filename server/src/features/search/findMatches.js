@@ -1,4 +1,4 @@
-import { buildScope, buildScopeToken, listRecentWindows } from '../searchIndex/scopes.js';
+import { buildScope, listWindows } from '../searchIndex/scopes.js';
 import { buildTsquery, markWordStarts } from '../searchIndex/tokens.js';
 import { RESULT_TYPES } from './resultTypes.js';
 import { selectPatternStatistics } from './searchQueries.js';
@@ -27,11 +27,8 @@ export const findMatches = async (db, viewer, { type, cityId, cursor, limit }, t
   }
 
   const leadTerm = terms[patterns.indexOf(leadPattern)];
-  const selectByTokens = (scopeTokens) =>
-    selectTokenMatches(db, { ...values, tsquery: buildTsquery(scopeTokens, leadTerm) });
-  for (const windowTokens of listRecentWindows(scope, newestTime)) {
-    const page = await selectByTokens(windowTokens);
-    if (page.nextCursor) return page;
-  }
-  return selectByTokens([buildScopeToken(scope)]);
+  const windowQueries = listWindows(scope, newestTime).map((scopeTokens) =>
+    buildTsquery(scopeTokens, leadTerm),
+  );
+  return selectTokenMatches(db, { ...values, windowQueries });
 };

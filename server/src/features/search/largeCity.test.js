@@ -11,7 +11,7 @@ import { posts } from '../../db/tables/posts.js';
 import { searchDocuments } from '../../db/tables/search.js';
 import { WEEK_MS } from '../../time.js';
 import { indexMissingContent } from '../searchIndex/indexMissingContent.js';
-import { buildScope, buildScopeToken, listRecentWindows } from '../searchIndex/scopes.js';
+import { buildScope, listWindows } from '../searchIndex/scopes.js';
 import { buildTsquery } from '../searchIndex/tokens.js';
 
 // More than one indexing batch and one sample, over more weeks than the widest window.
@@ -45,6 +45,8 @@ const rows = Array.from({ length: POST_COUNT }, (_, index) => ({
 await insertMissingRows(server.db, posts, rows);
 await indexMissingContent(server.db);
 
+const windows = listWindows(scope, rows[0].createdAt);
+
 const countTokenHits = (tsquery) =>
   server.db.$count(searchDocuments, sql`${searchDocuments.tokens} @@ ${tsquery}::tsquery`);
 
@@ -58,11 +60,9 @@ test.each([...Object.keys(WORD_RULES), '租房 牙医'])(
 );
 
 test('the first window reads only the documents of the last 4 weeks', async () => {
-  const [windowTokens] = listRecentWindows(scope, rows[0].createdAt);
-
-  expect(await countTokenHits(buildTsquery(windowTokens, '正文'))).toBe(4 * POSTS_PER_WEEK);
+  expect(await countTokenHits(buildTsquery(windows[0], '正文'))).toBe(4 * POSTS_PER_WEEK);
 });
 
 test('a term that is a prefix of the scope reads no document', async () => {
-  expect(await countTokenHits(buildTsquery([buildScopeToken(scope)], 'post'))).toBe(0);
+  expect(await countTokenHits(buildTsquery(windows.at(-1), 'post'))).toBe(0);
 });

@@ -52,33 +52,47 @@ const selectNewestDocuments = (cursorFilter) => sql`(
   ${newestFirst} limit ${sql.placeholder('scanRowCount')}
 )`;
 
-// The subquery hides the value, for which PostgreSQL would otherwise plan each search again.
-const hasTokens = sql`tokens @@ (select ${sql.placeholder('tsquery')}::tsquery)`;
-
 // The scope is one of the tokens, and OFFSET 0 hides the outer order. Either would otherwise let
 // the planner walk the order index, which reads the whole city for an absent word.
-const selectDocumentsByTokens = (cursorFilter) => sql`(
+const selectWindowDocuments = (cursorFilter) => sql`(
   select target_time, target_id, match_text from (
-    select * from ${searchDocuments} where ${hasTokens} offset 0
+    select * from ${searchDocuments} where tokens @@ window_query offset 0
   ) as ${searchDocuments}
   where ${cursorFilter ?? sql`true`}
 )`;
 
-const defineMatchQuery = (name, selectDocuments, isCandidateVisible) =>
+// OFFSET 0 sorts the candidates first, so that the checks stop when the page is full.
+// CASE fixes their order, so that only a match costs a read of the target's own table.
+const selectMatchingIds = (documents, { isCandidateVisible, rowCount }) => sql`array(
+  select target_id from (
+    select distinct target_time, target_id from ${documents} as documents
+    where ${hasLeadPattern} ${newestFirst} offset 0
+  ) as ${candidates}
+  where case when ${hasEveryPattern} then ${isCandidateVisible} end
+  ${newestFirst} limit ${rowCount}
+)`;
+
+const selectIdsByScan = (page) => selectMatchingIds(selectNewestDocuments(page.cursorFilter), page);
+
+// LIMIT 1 stops at the first window that fills the page. The last window is the whole scope.
+const selectIdsByTokens = (page) => {
+  const windowQueries = sql`${sql.placeholder('windowQueries')}::tsquery[]`;
+  const windowIds = selectMatchingIds(selectWindowDocuments(page.cursorFilter), page);
+  return sql`(
+    select ids
+    from unnest(${windowQueries}) with ordinality as windows(window_query, window_number),
+      lateral (select ${windowIds} as ids offset 0) as matches
+    where cardinality(ids) = ${page.rowCount} or window_number = cardinality(${windowQueries})
+    limit 1
+  )::uuid[]`;
+};
+
+const defineMatchQuery = (name, selectIds, isCandidateVisible) =>
   definePageQuery({
     name,
     sortColumns: { targetTime: searchDocuments.targetTime, id: searchDocuments.targetId },
     buildQuery: (db, cursorFilter, rowCount) => {
-      // OFFSET 0 sorts the candidates first, so that the checks stop when the page is full.
-      // CASE fixes their order, so that only a match costs a read of the target's own table.
-      const matchingIds = sql`array(
-        select target_id from (
-          select distinct target_time, target_id from ${selectDocuments(cursorFilter)} as documents
-          where ${hasLeadPattern} ${newestFirst} offset 0
-        ) as ${candidates}
-        where case when ${hasEveryPattern} then ${isCandidateVisible} end
-        ${newestFirst} limit ${rowCount}
-      )`;
+      const matchingIds = selectIds({ cursorFilter, isCandidateVisible, rowCount });
       return db
         .select({
           id: searchDocuments.targetId,
@@ -95,14 +109,10 @@ export const defineSearchQueries = ({ table, isListed, selectCards }) => {
   const isVisible = and(isListed, buildVisibilityFilter(VIEWER_PLACEHOLDER, table));
   const isCandidateVisible = sql`(select ${isVisible} from ${table} where ${eq(table.id, candidates.targetId)})`;
   return {
-    selectNewestMatches: defineMatchQuery(
-      `${name}_newest`,
-      selectNewestDocuments,
-      isCandidateVisible,
-    ),
+    selectNewestMatches: defineMatchQuery(`${name}_newest`, selectIdsByScan, isCandidateVisible),
     selectTokenMatches: defineMatchQuery(
       `${name}_by_tokens`,
-      selectDocumentsByTokens,
+      selectIdsByTokens,
       isCandidateVisible,
     ),
     selectCardsByIds: definePreparedQuery(`${name}_cards`, (db) =>

@@ -9,7 +9,7 @@ export const buildScope = (targetType, cityId) =>
   targetType === 'article' ? 'article:all' : `${targetType}:${cityId}`;
 
 // No word starts with #, so a prefix search for "post" does not match the scope of every post.
-export const buildScopeToken = (scope) => `#${scope}`;
+const buildScopeToken = (scope) => `#${scope}`;
 
 const buildPeriodToken = (scope, time, weekCount, periodOffset = 0) => {
   const periodIndex = Math.floor(time.getTime() / (weekCount * WEEK_MS)) + periodOffset;
@@ -23,11 +23,13 @@ export const listScopeTokens = (scope, time) => [
 ];
 
 /**
- * Lists of tokens for ever longer windows that end at `time`. Each has the previous period too,
- * because the current one may have just begun.
+ * Lists of tokens for ever longer windows that end at `time`, then for the whole scope. A window
+ * has the previous period too, because the current one may have just begun.
  */
-export const listRecentWindows = (scope, time) =>
-  PERIOD_WEEK_COUNTS.map((weekCount) => [
+export const listWindows = (scope, time) => [
+  ...PERIOD_WEEK_COUNTS.map((weekCount) => [
     buildPeriodToken(scope, time, weekCount),
     buildPeriodToken(scope, time, weekCount, -1),
-  ]);
+  ]),
+  [buildScopeToken(scope)],
+];
