@@ -5,15 +5,24 @@ import { createDraftController } from '../services/createDraftController';
 import { useAdapters } from './useAdapters';
 import { useCurrentUser } from './useCurrentUser';
 
-/** The current user's draft of one form. `kind` names the form, such as `post:new`. */
-export const useDraft = (kind) => {
+/**
+ * The current user's draft of one form. `kind` names the form, such as `post:new`. While the
+ * memoized function `isWritable` returns false, the stored draft is neither written nor deleted.
+ */
+export const useDraft = (kind, { isWritable } = {}) => {
   const { crashReporter } = useAdapters();
   const userId = useCurrentUser().id;
   const [loadResult, setLoadResult] = useState(null);
 
   const controller = useMemo(
-    () => createDraftController({ userId, kind, onStorageError: crashReporter.recordError }),
-    [userId, kind, crashReporter],
+    () =>
+      createDraftController({
+        userId,
+        kind,
+        isWritable,
+        onStorageError: crashReporter.recordError,
+      }),
+    [userId, kind, isWritable, crashReporter],
   );
 
   useEffect(() => {

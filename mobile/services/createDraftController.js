@@ -7,7 +7,12 @@ const SAVE_DELAY_MS = 500;
  * Holds one draft in memory and writes it to the device at most every SAVE_DELAY_MS. A null `kind`
  * stores nothing. A storage failure goes to `onStorageError`, so that it never blocks publishing.
  */
-export const createDraftController = ({ userId, kind, onStorageError }) => {
+export const createDraftController = ({
+  userId,
+  kind,
+  isWritable = () => true,
+  onStorageError,
+}) => {
   let payload = null;
   let idempotencyKey = null;
   let saveTimer = null;
@@ -15,7 +20,7 @@ export const createDraftController = ({ userId, kind, onStorageError }) => {
   const write = async () => {
     clearTimeout(saveTimer);
     saveTimer = null;
-    if (!kind) return;
+    if (!kind || !isWritable()) return;
     try {
       if (payload) await writeDraft(userId, kind, { payload, idempotencyKey });
       else await deleteDraft(userId, kind);

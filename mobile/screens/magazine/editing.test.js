@@ -24,6 +24,17 @@ const openEditor = async (article) => {
 const saveAsOtherEditor = (article, changes) =>
   Object.assign(article, changes, { version: article.version + 1 });
 
+/** The fake server's transport, except that a POST or PATCH waits for `resumeSaves()`. */
+const createPausedTransport = ({ transport }) => {
+  let resumeSaves;
+  const resumption = new Promise((resolve) => (resumeSaves = resolve));
+  const axiosAdapter = async (config) => {
+    if (['post', 'patch'].includes(config.method)) await resumption;
+    return transport.axiosAdapter(config);
+  };
+  return { transport: { ...transport, axiosAdapter }, resumeSaves };
+};
+
 const confirmMenuAction = async (name, question) => {
   await pressButton('More options');
   await pressButton(name);
@@ -249,6 +260,37 @@ describe('offline edits in a closed editor', () => {
     await waitFor(() =>
       expect(screen.queryByText('Changes only on this phone')).not.toBeOnTheScreen(),
     );
+  });
+});
+
+describe('a save that finishes after its editor has closed', () => {
+  const openArticle = (id) => act(async () => navigationRef.navigate('ArticleEditor', { id }));
+
+  const editAndClose = async (id, bodyEn) => {
+    await openArticle(id);
+    await fillField('English text', bodyEn);
+    await pressButton('Back');
+    await waitUntilStored(bodyEn);
+  };
+
+  test.each([
+    ['a draft', [buildDraft()]],
+    ['a new article', []],
+  ])('keeps the input of a reopened editor for %s', async (_description, articles) => {
+    const id = articles[0]?.id;
+    const server = createFakeServer({ user: { role: 'editor' }, records: { articles } });
+    const { transport, resumeSaves } = createPausedTransport(server);
+    const { adapters } = await renderScreen('EditorDashboard', { server, adapters: { transport } });
+    await editAndClose(id, 'First text');
+    act(() => adapters.network.setOnline(false));
+    await editAndClose(id, 'Second text');
+
+    resumeSaves();
+    await act(() => jest.runOnlyPendingTimersAsync());
+    await openArticle(id);
+
+    expect(server.records.articles).toMatchObject([{ bodyEn: 'First text' }]);
+    expect(await screen.findByLabelText('English text')).toHaveDisplayValue('Second text');
   });
 });
 
