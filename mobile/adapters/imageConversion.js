@@ -28,7 +28,8 @@ export const convertImage = async ({ uri, mimeType, width, height }) => {
     MAX_LONG_SIDE / Math.max(width, height),
   );
   const context = ImageManipulator.manipulate(uri);
-  if (scale < 1) context.resize({ width: Math.round(width * scale) });
+  // Android's picker reports -1 × -1 for a format that only the manipulator can decode.
+  if (width > 0 && scale < 1) context.resize({ width: Math.round(width * scale) });
 
   let bitmap;
   try {

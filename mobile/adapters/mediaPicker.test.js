@@ -123,6 +123,12 @@ describe('pickImages', () => {
 
     expect(image).toMatchObject({ width: 864, height: 16000 });
   });
+
+  test.each([0, -1])('does not resize an image whose dimensions are unknown (%i)', async (size) => {
+    const image = await pickImage({ mimeType: 'image/avif', width: size, height: size });
+
+    expect(image).toMatchObject({ width: size, height: size });
+  });
 });
 
 describe('pickVideo', () => {
