@@ -26,6 +26,7 @@ export const spawnEntryProcess = (scriptName, { env, isDiskFull }) => {
         });
         exit.then((status) => reject(new Error(`${scriptName} exited with status ${status}`)));
       }),
+    closeLogPipe: () => child.stdout.destroy(),
     getResidentMegabytes: () => Number(execFileSync('ps', ['-o', 'rss=', '-p', child.pid])) / 1024,
     /** Resolves to the exit code, or to the name of the signal that ended the process. */
     kill: (signal) => {

@@ -91,7 +91,7 @@ test('disconnects a socket whose session ends during its handshake', async () =>
   // The acknowledgement follows the queries of this socket's own handshake.
   await existingSocket.emitWithAck('event:subscribe', { eventId: user.id });
 
-  const sessionLookup = cluster.databaseProxy.holdResponse('select_viewer');
+  const sessionLookup = cluster.databaseProxy.holdResponse('select_sessions');
   const handshake = connectTestSocket(otherServer, user.token);
   const deliverSession = await sessionLookup;
   await requireSuccess(user.api.delete('/auth/session'));

@@ -25,7 +25,7 @@ afterEach(cluster.killProcesses);
 
 /** Sends SIGTERM while an RSVP waits for its first query. Resolves when the process has exited. */
 const terminateDuringRsvp = async (attendee, event) => {
-  const sessionLookup = cluster.databaseProxy.holdResponse('select_viewer');
+  const sessionLookup = cluster.databaseProxy.holdResponse('select_sessions');
   const response = createTestRsvp(attendee, event);
   server.waitForLogEntry('shutting down').then(await sessionLookup);
   const [rsvp, exitCode] = await Promise.all([response, server.kill('SIGTERM')]);
@@ -98,6 +98,20 @@ test('exits while a WebSocket client ignores the closing handshake', async () =>
     'sec-websocket-key': randomBytes(16).toString('base64'),
   };
   await once(get(`${server.baseUrl}/socket.io/?EIO=4&transport=websocket`, { headers }), 'upgrade');
+
+  expect(await server.kill('SIGTERM')).toBe(0);
+});
+
+test('writes its last log line before it exits', async () => {
+  const entry = server.waitForLogEntry('shutting down');
+
+  await server.kill('SIGTERM');
+
+  expect(await entry).toMatchObject({ signal: 'SIGTERM' });
+});
+
+test('exits when the reader of its log has gone', async () => {
+  server.closeLogPipe();
 
   expect(await server.kill('SIGTERM')).toBe(0);
 });

@@ -17,6 +17,7 @@ export const runService = ({ env, start, readyMessage }) =>
     if (!(await isFfmpegInstalled())) throw new Error('ffmpeg and ffprobe must be on the PATH');
     const adapters = createAdapters(config);
     const { logger } = adapters;
+    process.on('exit', () => logger.flush());
     const { port, stop } = await start({ config, adapters });
 
     const stopSignal = waitForStopSignal();

@@ -8,7 +8,7 @@ import { createS3Storage } from './s3Storage.js';
 import { createSmtpMailer } from './smtpMailer.js';
 
 export const createAdapters = (config) => {
-  const logger = createLogger(config.logLevel, createBufferedOutput());
+  const logger = createLogger(config.logLevel, createBufferedOutput(process.stdout.fd));
   return {
     logger,
     db: createDatabase(createPool({ config, logger }, { max: config.databasePoolSize })),

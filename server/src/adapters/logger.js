@@ -1,14 +1,20 @@
 import pino from 'pino';
 
-/** Standard output in batches, because a write for each line takes 5% of a request's time. */
-export const createBufferedOutput = () =>
-  pino.destination({
-    sync: false,
+const MAX_UNWRITTEN_BYTES = 4 * 1024 * 1024;
+
+/** Writes in batches, because a write for each line takes 5% of a request's time. */
+export const createBufferedOutput = (fileDescriptor) => {
+  const output = pino.destination({
+    dest: fileDescriptor,
+    // At exit, the asynchronous mode retries a closed pipe forever.
+    sync: true,
     minLength: 8192,
+    maxLength: MAX_UNWRITTEN_BYTES,
     periodicFlush: 100,
-    // Past this many unwritten bytes, lines are dropped, so a stalled reader cannot exhaust memory.
-    maxLength: 16 * 1024 * 1024,
   });
+  // A log file on a full disk must not end the process. The next flush tries again.
+  return output.on('error', () => {});
+};
 
 const findRootCause = (error) =>
   error.cause instanceof Error ? findRootCause(error.cause) : error;
