@@ -145,5 +145,5 @@ export const appeals = pgTable(
   ],
 );
 
-/** All that remains of the e-mail address and provider ids of a deleted, suspended account. */
+/** The e-mail addresses and provider ids of suspended accounts. They outlive a deletion. */
 export const suspendedIdentities = pgTable('suspended_identities', { hmac: text().primaryKey() });

@@ -77,7 +77,7 @@ export const signInWithCode = async (context, { email, code }) => {
     const { language, chineseScript } = storedCode;
     const newUser = { authId: `email:${email}`, email, language, chineseScript };
     const userId = await findOrInsertUser(tx, newUser);
-    await inheritSuspension(tx, userId, email);
+    await inheritSuspension(tx, userId);
     return createSession(tx, userId);
   });
   if (!session) throw new ApiError('invalid_code', 'code is wrong, expired or already used');

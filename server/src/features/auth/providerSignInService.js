@@ -26,7 +26,7 @@ export const signInWithProvider = async (context, provider, input) => {
     const identity = await lockIdentity(tx.db, { provider, subject });
     const userId = identity?.userId ?? (await findOrInsertUser(tx, newUser));
     await upsertIdentity(tx.db, { provider, subject, userId, refreshToken });
-    await inheritSuspension(tx, userId, newUser.email, [{ provider, subject }]);
+    await inheritSuspension(tx, userId);
     return createSession(tx, userId);
   });
 };

@@ -3,6 +3,7 @@ import { and, eq, inArray, isNull, ne, notExists } from 'drizzle-orm';
 import { identities } from '../../db/tables/auth.js';
 import { moderationActions, suspendedIdentities } from '../../db/tables/moderation.js';
 import { users } from '../../db/tables/users.js';
+import { findUser } from '../users/userQueries.js';
 import { computeHmac } from './secrets.js';
 
 const GMAIL_DOMAINS = ['gmail.com', 'googlemail.com'];
@@ -15,12 +16,6 @@ const canonicalizeEmail = (email) => {
   return `${mailbox}@${domain}`;
 };
 
-const computeIdentityHmacs = (config, email, providerIdentities) => {
-  const authIds = providerIdentities.map(({ provider, subject }) => `${provider}:${subject}`);
-  if (email) authIds.push(`email:${canonicalizeEmail(email)}`);
-  return authIds.map((authId) => computeHmac(config, authId));
-};
-
 const buildHmacFilter = (hmacs) => inArray(suspendedIdentities.hmac, hmacs);
 
 const listUserHmacs = async ({ db, config }, user) => {
@@ -28,7 +23,9 @@ const listUserHmacs = async ({ db, config }, user) => {
     .select()
     .from(identities)
     .where(eq(identities.userId, user.id));
-  return computeIdentityHmacs(config, user.email, providerIdentities);
+  const authIds = providerIdentities.map(({ provider, subject }) => `${provider}:${subject}`);
+  if (user.email) authIds.push(`email:${canonicalizeEmail(user.email)}`);
+  return authIds.map((authId) => computeHmac(config, authId));
 };
 
 /** Call it at a suspension, and again before a suspended user's `identities` rows are deleted. */
@@ -84,10 +81,13 @@ const suspendNewAccount = async (db, userId) => {
   return user;
 };
 
-/** Suspends a new account that has the mailbox or a provider id of a suspended one, deleted or not. */
-export const inheritSuspension = async (tx, userId, email, providerIdentities = []) => {
-  const { db, config, clock } = tx;
-  const hmacs = computeIdentityHmacs(config, email, providerIdentities);
+/**
+ * Suspends a new account that has the mailbox or a provider id of a suspended one, deleted or not.
+ * Call it at sign-in, and again at onboarding, because a suspension can come between them.
+ */
+export const inheritSuspension = async (tx, userId) => {
+  const { db, clock } = tx;
+  const hmacs = await listUserHmacs(tx, await findUser(db, userId));
   const matchCount = await db.$count(suspendedIdentities, buildHmacFilter(hmacs));
   if (matchCount === 0) return;
 

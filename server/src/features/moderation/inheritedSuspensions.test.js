@@ -189,6 +189,16 @@ describe('the accounts of one mailbox', () => {
     expect((await signInWithTag('first')).status).toBe('active');
   });
 
+  it('are suspended at onboarding when they signed in before the suspension', async () => {
+    const { signInWithTag } = createMailbox();
+    const { api } = await signInWithTag('first');
+    await applyUserAction(await signInWithTag('second'), 'suspend');
+
+    const { body } = await api.patch('/me', { displayName: 'Test user', cityId: moderator.cityId });
+
+    expect(body.status).toBe('suspended');
+  });
+
   it('start suspended after one of them inherits a suspension by its provider id', async () => {
     const subject = randomUUID();
     await suspendAndDelete(await signInWithGoogle(subject));

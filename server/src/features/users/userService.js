@@ -4,6 +4,7 @@ import { isOnboarded } from '@guzhi/contract/users';
 
 import { runTransaction } from '../../db/transaction.js';
 import { ApiError, createSuspendedError } from '../../http/ApiError.js';
+import { inheritSuspension } from '../auth/suspendedIdentities.js';
 import { findCity, requireCity } from '../cities/cityQueries.js';
 import { attachImage } from '../media/mediaAttachments.js';
 import { buildMediaUrl } from '../media/mediaViews.js';
@@ -48,6 +49,7 @@ export const updateMe = async (context, viewer, input) => {
     const user = await lockUser(tx.db, viewer.id);
     // The account's deletion may have committed while this request waited for the lock.
     if (user.status === 'deleted') throw new ApiError('unauthenticated', 'the account is deleted');
+    if (!user.cityId) await inheritSuspension(tx, user.id);
     await attachImage(tx, viewer, { type: 'user', id: viewer.id }, avatarId);
     if (changes.cityId) await requireCity(tx.db, changes.cityId);
     await updateUser(tx.db, viewer.id, { ...changes, ...getDerivedColumns(user, changes) });
