@@ -1,4 +1,4 @@
-import { copyFile, link, mkdir, open, rm, stat } from 'node:fs/promises';
+import { constants, copyFile, link, mkdir, open, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 
 const KEY_PATTERN = /^[\w-]{2,}\.\w+$/;
@@ -22,7 +22,9 @@ export const createDirectoryStorage = (rootDirectory) => {
       const subdirectory = path.dirname(filePath);
       await mkdir(subdirectory, { recursive: true });
       // A hard link copies no bytes, but needs both paths on one file system that supports it.
-      await link(sourcePath, filePath).catch(() => copyFile(sourcePath, filePath));
+      await link(sourcePath, filePath).catch(() =>
+        copyFile(sourcePath, filePath, constants.COPYFILE_EXCL),
+      );
       // The bytes and both directory entries must survive a power loss, as the upload's row does.
       await Promise.all([filePath, subdirectory, rootDirectory].map(flushPath));
     },

@@ -6,12 +6,15 @@ import { text } from 'node:stream/consumers';
 import { afterAll, expect, test, vi } from 'vitest';
 
 import { defineStorageTests } from '../../test/storageSuite.js';
-import { createDirectoryStorage } from './directoryStorage.js';
 
 vi.mock('node:fs/promises', async (importOriginal) => {
   const original = await importOriginal();
   return { ...original, link: vi.fn(original.link) };
 });
+
+// Another test file may have loaded the adapter without the mock.
+vi.resetModules();
+const { createDirectoryStorage } = await import('./directoryStorage.js');
 
 const directory = await mkdtemp(path.join(tmpdir(), 'guzhi-storage-'));
 const storage = createDirectoryStorage(path.join(directory, 'data', 'media'));
@@ -36,10 +39,20 @@ test('links a source on the same file system', async () => {
 
 test('copies a source on another file system', async () => {
   link.mockRejectedValueOnce(Object.assign(new Error('cross-device link'), { code: 'EXDEV' }));
+  const sourcePath = await createSourceFile('copied.jpg');
 
-  await storage.writeFile('copied.jpg', await createSourceFile('copied.jpg'));
+  await storage.writeFile('copied.jpg', sourcePath);
 
+  expect((await stat(sourcePath)).nlink).toBe(1);
   expect(await text(await storage.openReadStream('copied.jpg'))).toBe('content');
+});
+
+test('refuses to replace the bytes of a key', async () => {
+  await storage.writeFile('existing.jpg', await createSourceFile('first.jpg'));
+
+  const replacement = storage.writeFile('existing.jpg', await createSourceFile('second.jpg'));
+
+  await expect(replacement).rejects.toMatchObject({ code: 'EEXIST' });
 });
 
 test('rejects a key that has a path separator', async () => {

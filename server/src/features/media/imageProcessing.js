@@ -12,8 +12,9 @@ import { createThumbnail } from './thumbnails.js';
 // The long side is limited only by what phones can draw, so a long screenshot stays readable.
 const SIZE_LIMITS = { maxShortSide: 1440, maxLongSide: 16_000 };
 
-// A progressive image or a GIF cannot be decoded row by row: 100 megapixels take 350 MB or more.
-const MEMORY_INTENSIVE_PIXELS = 25_000_000;
+// These formats and progressive images are not decoded row by row: a megapixel takes 3.5 MB or more.
+const FULLY_DECODED_FORMATS = ['gif', 'webp'];
+const MEMORY_INTENSIVE_PIXELS = 10_000_000;
 
 // Beyond either limit, an animation keeps only its first frame.
 const MAX_ANIMATION_FRAME_COUNT = 500;
@@ -39,10 +40,11 @@ const readHeader = async (inputPath) => {
     throw new ApiError('too_large', `pixel count (${pixelCount}) must be <= ${MAX_IMAGE_PIXELS}`);
   }
   const maxFrameCount = Math.min(MAX_ANIMATION_FRAME_COUNT, MAX_ANIMATION_PIXELS / pixelCount);
+  const isFullyDecoded = isProgressive || FULLY_DECODED_FORMATS.includes(format);
   return {
     size,
     isAnimated: frameCount > 1 && frameCount <= maxFrameCount,
-    isMemoryIntensive: (isProgressive || format === 'gif') && pixelCount > MEMORY_INTENSIVE_PIXELS,
+    isMemoryIntensive: isFullyDecoded && pixelCount > MEMORY_INTENSIVE_PIXELS,
   };
 };
 
