@@ -44,6 +44,18 @@ export const test = baseTest.extend({
     { auto: true },
   ],
 
+  // React's development build profiles every render if the console has these functions.
+  disableReactProfiling: [
+    async ({ page }, provide) => {
+      await page.addInitScript(() => {
+        delete console.timeStamp;
+        delete console.createTask;
+      });
+      await provide();
+    },
+    { auto: true },
+  ],
+
   t: async ({ language, chineseScript }, provide) =>
     provide(await createTranslator({ language, chineseScript })),
 

@@ -1,8 +1,11 @@
-import AxeBuilder from '@axe-core/playwright';
+import axe from 'axe-core';
 
-const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
-// This rule concerns a browser's keyboard focus, which the phone app does not have.
-const BROWSER_ONLY_RULES = ['scrollable-region-focusable'];
+const AXE_OPTIONS = {
+  runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'],
+  resultTypes: ['violations'],
+  // This rule concerns a browser's keyboard focus, which the phone app does not have.
+  rules: { 'scrollable-region-focusable': { enabled: false } },
+};
 
 /** Resolves to true if fonts and images are loaded, and the page then stays unchanged briefly. */
 export const isPageSettled = (page) =>
@@ -57,13 +60,14 @@ export const findHorizontalOverflow = (page) =>
   });
 
 export const findAccessibilityViolations = async (page) => {
-  const { violations } = await new AxeBuilder({ page })
-    // The default mode opens a second page to support iframes, which the app does not have.
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .withTags(WCAG_TAGS)
-    .disableRules(BROWSER_ONLY_RULES)
-    .analyze();
+  // Compiling axe takes longer than running it, so a page loads it once. A script tag would break
+  // the Content Security Policy of the public pages.
+  const hasAxe = await page.evaluate(() => 'axe' in window);
+  if (!hasAxe) await page.evaluate(axe.source);
+  const violations = await page.evaluate(
+    async (options) => (await window.axe.run(options)).violations,
+    AXE_OPTIONS,
+  );
   return violations.flatMap(({ id, nodes }) =>
     nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`),
   );
