@@ -9,7 +9,7 @@ import { getCurrentLocale } from './locales/i18n';
 import { getMe } from './services/authApi';
 import { readDraft } from './services/draftStore';
 import { readDeviceStorage, waitUntilStored } from './test/deviceStorage';
-import { renderApp, renderHookWithProviders } from './test/renderApp';
+import { renderApp, renderHookWithProviders, renderScreen } from './test/renderApp';
 import { pressButton, signIn, signOut } from './test/sessionSteps';
 
 const post = buildPost();
@@ -137,7 +137,7 @@ describe('errors that concern the whole app', () => {
         throw renderError;
       });
       const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
-      const app = await renderApp({ adapters: { appleSignIn } });
+      const app = await renderScreen('Home', { adapters: { appleSignIn } });
       app.server.expireSessions();
       await pressButton('Toronto, change city');
       await screen.findByText('Something went wrong');

@@ -72,7 +72,7 @@ test('opens the link after sign-in and onboarding', async () => {
 });
 
 test("ignores another host's link", async () => {
-  await renderApp();
+  await renderScreen('Home');
 
   emitUrl(buildShareUrl('https://example.com', target));
 
