@@ -38,7 +38,7 @@ export const useUploads = ({ draftItems, media, maxImageCount = MAX_IMAGE_COUNT 
     maxImageCount,
     draftItems: useMemo(() => JSON.parse(draftJson), [draftJson]),
     isDirty: joinIds(items) !== joinIds(savedItems),
-    addFile: queue.addFile,
+    addFiles: queue.addFiles,
     removeItem: queue.removeItem,
     retry: queue.retry,
     submit: queue.submit,

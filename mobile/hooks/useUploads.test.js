@@ -17,7 +17,7 @@ const renderUploads = async (hookOptions, renderOptions) => {
     waitForStatuses: (expected) => waitFor(() => expect(getStatuses()).toEqual(expected)),
     addImages: async (imageCount) => {
       for (let index = 0; index < imageCount; index += 1) {
-        await act(() => view.result.current.addFile(buildPickedImage()));
+        await act(() => view.result.current.addFiles([buildPickedImage()]));
       }
     },
   };
@@ -63,6 +63,18 @@ describe('uploading', () => {
 });
 
 describe('submit', () => {
+  it('includes picked files that are still being copied', async () => {
+    const { result } = await renderUploads();
+    const send = jest.fn();
+
+    await act(() => {
+      result.current.addFiles([buildPickedImage(), buildPickedImage()]);
+      return result.current.submit(send);
+    });
+
+    expect(send).toHaveBeenCalledWith([expect.any(String), expect.any(String)]);
+  });
+
   it('sends the ids in the picked order, only after every upload', async () => {
     const { result, server, addImages, uploadRequests } = await renderManualUploads();
     const send = jest.fn();

@@ -27,17 +27,19 @@ const getVideoErrorMessage = ({ durationMs, byteCount }, t) => {
 };
 
 /** Adds picked files to `uploads`. `errorMessage` explains a refused file or a failed upload. */
-export const useMediaPicker = ({ items, maxImageCount, addFile }) => {
+export const useMediaPicker = ({ items, maxImageCount, addFiles }) => {
   const { t } = useTranslation();
   const { mediaPicker, crashReporter } = useAdapters();
   const [isPicking, setIsPicking] = useState(false);
   const [pickErrorMessage, setPickErrorMessage] = useState(null);
 
-  const runPicker = async (pickFiles) => {
+  const shouldReplace = maxImageCount === 1;
+
+  const runPicker = async (pickFiles, options) => {
     setIsPicking(true);
     setPickErrorMessage(null);
     try {
-      await pickFiles();
+      await addFiles(pickFiles(), options);
     } catch (error) {
       crashReporter.recordError(error);
       setPickErrorMessage(t('media.pickFailed'));
@@ -46,19 +48,17 @@ export const useMediaPicker = ({ items, maxImageCount, addFile }) => {
   };
 
   const pickImages = async () => {
-    const shouldReplace = maxImageCount === 1;
     const limit = shouldReplace ? 1 : maxImageCount - items.length;
     // The picker of an older Android version ignores the limit.
-    const images = (await mediaPicker.pickImages({ limit })).slice(0, limit);
-    for (const image of images) await addFile(image, { shouldReplace });
+    return (await mediaPicker.pickImages({ limit })).slice(0, limit);
   };
 
   const pickVideo = async () => {
     const video = await mediaPicker.pickVideo();
-    if (!video) return;
+    if (!video) return [];
     const errorMessage = getVideoErrorMessage(video, t);
-    if (errorMessage) setPickErrorMessage(errorMessage);
-    else await addFile(video);
+    setPickErrorMessage(errorMessage);
+    return errorMessage ? [] : [video];
   };
 
   const uploadError = items.find((item) => item.status === 'failed')?.error;
@@ -66,7 +66,7 @@ export const useMediaPicker = ({ items, maxImageCount, addFile }) => {
   return {
     isPicking,
     errorMessage: pickErrorMessage ?? (uploadError && getErrorMessage(uploadError, t)),
-    pickImages: () => runPicker(pickImages),
+    pickImages: () => runPicker(pickImages, { shouldReplace }),
     pickVideo: () => runPicker(pickVideo),
   };
 };

@@ -8,6 +8,7 @@ const MAX_CONCURRENT_UPLOADS = 2;
 export const createUploadQueue = ({ transport, draftFiles, crashReporter }, initialItems) => {
   let items = initialItems;
   let isRunning = false;
+  let pendingCopy = null;
   const listeners = new Set();
   const abortControllers = new Map();
 
@@ -65,11 +66,21 @@ export const createUploadQueue = ({ transport, draftFiles, crashReporter }, init
   };
 
   // The picker's file is in a cache that the system may clear.
-  const addFile = async (pickedFile, { shouldReplace = false } = {}) => {
-    const { type, name, mimeType } = pickedFile;
-    const fileName = await draftFiles.copyFile(pickedFile);
-    const item = createFileItem({ fileName, type, name, mimeType });
-    replaceItems(shouldReplace ? [item] : [...items, item]);
+  const copyFiles = async (pickedFiles, shouldReplace) => {
+    for (const pickedFile of await pickedFiles) {
+      const { type, name, mimeType } = pickedFile;
+      const fileName = await draftFiles.copyFile(pickedFile);
+      const item = createFileItem({ fileName, type, name, mimeType });
+      replaceItems(shouldReplace ? [item] : [...items, item]);
+    }
+  };
+
+  /** `pickedFiles` may be a promise, because the picker converts images after it has closed. */
+  const addFiles = (pickedFiles, { shouldReplace = false } = {}) => {
+    pendingCopy = copyFiles(pickedFiles, shouldReplace).finally(() => {
+      pendingCopy = null;
+    });
+    return pendingCopy;
   };
 
   const waitForChange = () =>
@@ -81,6 +92,8 @@ export const createUploadQueue = ({ transport, draftFiles, crashReporter }, init
     });
 
   const waitForMediaIds = async () => {
+    // A picked file becomes an item only once it is copied.
+    if (pendingCopy) await pendingCopy;
     const submittedIds = items.map((item) => item.id);
     while (items.some(isPending)) {
       if (isRunning) await waitForChange();
@@ -115,7 +128,7 @@ export const createUploadQueue = ({ transport, draftFiles, crashReporter }, init
   return {
     subscribe,
     getItems: () => items,
-    addFile,
+    addFiles,
     replaceItems,
     removeItem: (itemId) => replaceItems(items.filter((item) => item.id !== itemId)),
     retry: (itemId) => dispatch({ type: 'retry' }, itemId),
